@@ -1,0 +1,85 @@
+import type { Sharp, SharpOptions } from 'sharp';
+import { readContainer, type Container } from '@/formats/container';
+import { rewrite } from '@/formats/rewrite';
+import type { Orientation, Raster } from '@/types/picture';
+import type { Codec, Files, Rendering } from '@/types/services';
+
+/* eslint-disable @typescript-eslint/no-require-imports --
+   Both are slow to load and not every job needs them, and Jest has no import(). */
+const sharp = (input: Uint8Array, options?: SharpOptions): Sharp =>
+  (require('sharp') as typeof import('sharp').default)(input, options);
+const heic = (): typeof import('../heic') => require('../heic') as typeof import('../heic');
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+/** Clockwise degrees for each orientation. sharp mirrors before it rotates. */
+const DEGREES = { 1: 0, 2: 0, 3: 180, 4: 180, 5: 270, 6: 90, 7: 90, 8: 270 } as const;
+const MIRRORED = [2, 4, 5, 7];
+
+const JPEG_END = Uint8Array.of(0xff, 0xd9);
+/** Some cameras stop writing within a picture's last few blocks. */
+const LAST_BLOCKS = new Uint8Array(128);
+
+const turned = (image: Sharp, turn: Orientation): Sharp =>
+  image.flop(MIRRORED.includes(turn)).rotate(DEGREES[turn]);
+
+async function decode(
+  bytes: Uint8Array,
+  container: Container,
+  ignoreIcc: boolean
+): Promise<Raster> {
+  async function attempt(input: Uint8Array, failOn: 'error' | 'warning'): Promise<Raster> {
+    const { data, info } = await turned(sharp(input, { failOn, ignoreIcc }), container.orientation)
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return { width: info.width, height: info.height, channels: info.channels === 4 ? 4 : 3, data };
+  }
+
+  if (container.format !== 'jpeg') return attempt(bytes, 'error');
+  // Once it has an end marker, a JPEG that was cut short earns only a warning.
+  return attempt(bytes, 'error')
+    .catch(() => attempt(Buffer.concat([bytes, JPEG_END]), 'warning'))
+    .catch(() => attempt(Buffer.concat([bytes, LAST_BLOCKS, JPEG_END]), 'warning'));
+}
+
+function encode({ data, ...raw }: Raster, rendering: Rendering): Promise<Uint8Array> {
+  const { crop, resize, turn = 1, format, quality } = rendering;
+  const image = sharp(data, { raw });
+  if (crop) image.extract({ left: crop.x, top: crop.y, width: crop.width, height: crop.height });
+  if (resize) image.resize(resize.width, resize.height, { fit: 'fill' });
+  turned(image, turn);
+  if (format === 'jpeg') return image.jpeg({ quality }).toBuffer();
+  // A crop is decoded at once and never stored, so compressing it would be wasted.
+  return image.png(crop ? { compressionLevel: 0 } : { adaptiveFiltering: true }).toBuffer();
+}
+
+/**
+ * Stands in for expo-image-manipulator. It decodes once, to upright 8-bit samples, and tags what
+ * it renders with the file's colour space. CMYK is converted to sRGB.
+ */
+export function createNodeCodec(files: Files): Codec {
+  return {
+    async open(path) {
+      let bytes = await files.read(path);
+      let container = readContainer(bytes);
+      if (container.format === 'heic') {
+        bytes = await heic().heicToPng(bytes);
+        container = readContainer(bytes);
+      }
+      const keepsColour = (await sharp(bytes, { failOn: 'none' }).metadata()).space !== 'cmyk';
+      const colourFrom = keepsColour ? container : null;
+      let raster: Raster | null = await decode(bytes, container, keepsColour);
+      return {
+        width: raster.width,
+        height: raster.height,
+        async render(rendering) {
+          if (!raster) throw new Error('The picture has been released');
+          const rendered = readContainer(await encode(raster, rendering));
+          return Buffer.concat(rewrite(rendered, { colourFrom }));
+        },
+        release() {
+          raster = null;
+        }
+      };
+    }
+  };
+}
