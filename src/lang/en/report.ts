@@ -58,7 +58,7 @@ export const report = {
     when: 'Date and time',
     step: 'Step',
     result: 'Result',
-    checkedSha256: 'SHA-256 of the checked file'
+    checked: 'Result, and SHA-256 of the checked file'
   },
   groups: {
     location: 'Location',

@@ -55,7 +55,7 @@ export const report: ReportWords = {
     when: 'Date et heure',
     step: 'Étape',
     result: 'Résultat',
-    checkedSha256: 'SHA-256 du fichier vérifié'
+    checked: 'Résultat, et SHA-256 du fichier vérifié'
   },
   groups: {
     location: 'Lieu',
