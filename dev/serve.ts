@@ -1,0 +1,54 @@
+import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+import { startExpo } from './expoCli';
+
+const USUAL_PORT = 8081;
+const LOOPBACK = '127.0.0.1';
+
+function isFree(port: number): Promise<boolean> {
+  return new Promise(resolve => {
+    const probe = createServer().once('error', () => resolve(false));
+    probe.listen(port, LOOPBACK, () => probe.close(() => resolve(true)));
+  });
+}
+
+async function choosePort(asked: string | undefined): Promise<number> {
+  if (!asked) {
+    let port = USUAL_PORT;
+    while (!(await isFree(port))) port++;
+    return port;
+  }
+  const port = Number(asked);
+  if (!Number.isInteger(port) || port < 1 || port > 65535) {
+    throw new Error(`"${asked}" is not a port. Give a number from 1 to 65535.`);
+  }
+  if (!(await isFree(port))) throw new Error(`Port ${port} is not free. Give another with --port.`);
+  return port;
+}
+
+/** Metro bundles on the first request. Making it here spares the visitor a blank page. */
+async function warmUp(origin: string): Promise<void> {
+  let page: Response | null = null;
+  while (!(page = await fetch(origin).catch(() => null))) await sleep(200);
+  for (const [, script] of (await page.text()).matchAll(/<script src="([^"]+)"/g)) {
+    await (await fetch(new URL(script, origin))).arrayBuffer();
+  }
+}
+
+async function serve(): Promise<void> {
+  const { values } = parseArgs({ options: { port: { type: 'string', short: 'p' } } });
+  const port = await choosePort(values.port ?? process.env.PORT);
+  const expo = startExpo(['start', 'dev', '--localhost', '--port', String(port)]);
+  expo.once('exit', code => process.exit(code ?? 0));
+  process.once('exit', () => expo.kill());
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
+  await warmUp(`http://${LOOPBACK}:${port}`);
+  console.log(`\nStillseal is ready at http://localhost:${port}`);
+  console.log('Photos to try it on are in dev/samples/.');
+}
+
+serve().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
