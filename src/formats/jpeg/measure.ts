@@ -1,0 +1,131 @@
+import { concat } from '../bytes';
+import { LIMITS } from '../limits';
+import { type Component, type Frame, isCommon, type Scan } from './coding';
+import { type Progression, type SkipBlock, skipperFor } from './huffman';
+import { RST } from './markers';
+
+// Nothing in a JPEG states where a scan's data ends: a decoder stops when it has every block, and
+// skips what is left. So the only way to find the true end is to count the blocks.
+
+/** A pause comes after every 256 coding units, which take a phone a few milliseconds. */
+const STRIDE_MASK = 255;
+/** Ten blocks of 64 coefficients, in bytes. */
+const LARGEST_UNIT = 2500;
+
+export interface MeasuredScan extends Scan {
+  /** The offset, in the data as it was, after the last byte that holds picture. */
+  end: number;
+}
+
+/** Long work in steps. It gives null if the data is short, or of a kind that we cannot count. */
+type Steps<Result> = Generator<void, Result | null>;
+
+/** Copies data up to the next marker, without the zero that follows each 0xFF. */
+function unstuff(data: Uint8Array, at: number, plain: Uint8Array): { length: number; end: number } {
+  let length = 0;
+  for (;;) {
+    const found = data.indexOf(0xff, at);
+    const stuffed = found >= 0 && data[found + 1] === 0;
+    const end = found < 0 ? data.length : stuffed ? found + 1 : found;
+    plain.set(data.subarray(at, end), length);
+    length += end - at;
+    if (!stuffed) return { length, end };
+    at = end + 1;
+  }
+}
+
+/** A scan of one component has a block in each unit, and no padding (T.81, A.2). */
+function countUnits(frame: Frame, alone?: Component): number {
+  const across = Math.max(...frame.components.map(component => component.across));
+  const down = Math.max(...frame.components.map(component => component.down));
+  return (
+    Math.ceil((frame.width * (alone?.across ?? 1)) / (8 * across)) *
+    Math.ceil((frame.height * (alone?.down ?? 1)) / (8 * down))
+  );
+}
+
+function skipUnits(
+  blocks: SkipBlock[],
+  plain: Uint8Array,
+  bit: number,
+  from: number,
+  to: number
+): number {
+  for (let unit = from; unit < to; unit++) {
+    for (let i = 0; i < blocks.length; i++) bit = blocks[i](plain, bit, unit);
+  }
+  return bit;
+}
+
+function* measureScan(frame: Frame, scan: Scan, seen: Int32Array): Steps<MeasuredScan> {
+  const { channels, data } = scan;
+  const alone = channels.length === 1 ? channels[0].component : undefined;
+  const state: Progression = { emptyRun: 0, seen };
+  const blocks: SkipBlock[] = [];
+  for (const channel of channels) {
+    const skip = skipperFor(scan, channel, state);
+    if (!skip) return null;
+    const { across, down } = channel.component;
+    blocks.push(...Array<SkipBlock>(alone ? 1 : across * down).fill(skip));
+  }
+
+  const units = countUnits(frame, alone);
+  // Some phones stop writing within a photo's very last unit. Decoders read zeros in place of the
+  // missing bits, so those are added here, and the pixels stay what they were.
+  const required = units > 1000 ? units - 1 : units;
+  const plain = new Uint8Array(data.length + LARGEST_UNIT);
+  const kept: Uint8Array[] = [];
+  let keptFrom = 0;
+  for (let unit = 0, at = 0, interval = 0; ; interval++) {
+    const { length, end: dataEnd } = unstuff(data, at, plain);
+    const lastUnit = Math.min(units, unit + (scan.restartInterval || units));
+    let bit = 0;
+    state.emptyRun = 0;
+    plain.fill(0, length, length + LARGEST_UNIT);
+    while (unit < lastUnit) {
+      const pause = Math.min(
+        unit < required ? required : units,
+        lastUnit,
+        (unit | STRIDE_MASK) + 1
+      );
+      bit = skipUnits(blocks, plain, bit, unit, pause);
+      if (bit > 8 * (unit < required ? length : length + LARGEST_UNIT)) return null;
+      unit = pause;
+      if (!(unit & STRIDE_MASK)) yield;
+    }
+
+    const used = Math.ceil(bit / 8);
+    let end = dataEnd;
+    for (let i = used; i < length; i++) end -= plain[i] === 0xff ? 2 : 1;
+    if (unit === units) {
+      kept.push(data.subarray(keptFrom, end));
+      if (used > length) kept.push(new Uint8Array(used - length));
+      return { ...scan, data: kept.length > 1 ? concat(kept) : kept[0], end };
+    }
+
+    let restart = dataEnd;
+    while (data[restart + 1] === 0xff) restart++;
+    if (data[restart + 1] !== RST + (interval % 8)) return null;
+    if (restart > end) {
+      kept.push(data.subarray(keptFrom, end));
+      keptFrom = restart;
+    }
+    at = restart + 2;
+  }
+}
+
+/** The scans with only the bytes that hold picture. */
+export function* measureScans(frame: Frame, scans: Scan[]): Steps<MeasuredScan[]> {
+  const sizes = frame.components.map(component => countUnits(frame, component));
+  if (!isCommon(frame) || sizes.reduce((a, b) => a + b) > LIMITS.codedBlocks) return null;
+  const banded = scans.some(scan => scan.first > 0);
+  const seen = sizes.map(blocks => new Int32Array(banded ? 2 * blocks : 0));
+  const measured: MeasuredScan[] = [];
+  for (const scan of scans) {
+    const index = frame.components.indexOf(scan.channels[0].component);
+    const exact = yield* measureScan(frame, scan, seen[index]);
+    if (!exact) return null;
+    measured.push(exact);
+  }
+  return measured;
+}
