@@ -1,50 +1,33 @@
 import libheif from 'libheif-js/wasm-bundle';
+import { concat } from '@/formats/bytes';
 import { readContainer } from '@/formats/container';
+import { turnSize } from '@/formats/orientation';
 import { createPngWriter } from '@/formats/pngWriter';
 import { rewrite } from '@/formats/rewrite';
 import type { Orientation, Raster } from '@/types/picture';
-import { Buffer } from 'buffer';
 
-// This uses libheif's C interface. Its JavaScript one cannot tell whether it turned the picture,
-// and logs its errors where it should throw them.
+// This uses libheif's C interface, as its JavaScript one logs errors where it should throw them.
 
 const COLOURSPACE_RGB = 1;
 const CHROMA_INTERLEAVED = { 3: 10, 4: 11 } as const;
 const CHANNEL_INTERLEAVED = 10;
-const MAX_TRANSFORMS = 8;
 /** A `heif_error`: a code, a subcode and a message pointer. */
 const ERROR_BYTES = 12;
 
 const heap = (): Uint8Array => libheif.HEAPU8 as Uint8Array;
 const wordAt = (address: number): number => (libheif.HEAPU32 as Uint32Array)[address / 4];
 
-/** The primary image, and whether libheif turned it as the file's `irot` or `imir` box asks. */
-function decode(bytes: Uint8Array): { raster: Raster; turned: boolean } {
-  const error = libheif._malloc(ERROR_BYTES + 4 * MAX_TRANSFORMS + bytes.length);
+/** The primary image, turned as its `irot` and `imir` boxes ask. */
+function decode(bytes: Uint8Array): Raster {
+  const error = libheif._malloc(ERROR_BYTES + 4 + bytes.length);
   const result = error + ERROR_BYTES;
-  const file = result + 4 * MAX_TRANSFORMS;
+  const file = result + 4;
   const context = libheif._heif_context_alloc();
   let [handle, image] = [0, 0];
 
   function checkedResult(): number {
     if (wordAt(error)) throw new Error(`libheif error ${wordAt(error)}.${wordAt(error + 4)}`);
     return wordAt(result);
-  }
-
-  function isTurned(): boolean {
-    libheif._heif_context_get_primary_image_ID(error, context, result);
-    const item = checkedResult();
-    const length = libheif._heif_item_get_transformation_properties(
-      context,
-      item,
-      result,
-      MAX_TRANSFORMS
-    );
-    return Array.from({ length }, (_, index) => wordAt(result + 4 * index)).some(
-      property =>
-        libheif._heif_item_get_property_transform_rotation_ccw(context, item, property) > 0 ||
-        libheif._heif_item_get_property_transform_mirror(context, item, property) >= 0
-    );
   }
 
   try {
@@ -72,7 +55,7 @@ function decode(bytes: Uint8Array): { raster: Raster; turned: boolean } {
     for (let y = 0; y < height; y++) {
       data.set(heap().subarray(plane + y * stride, plane + y * stride + rowBytes), y * rowBytes);
     }
-    return { raster: { width, height, channels, data }, turned: isTurned() };
+    return { width, height, channels, data };
   } finally {
     libheif._heif_image_release(image);
     libheif._heif_image_handle_release(handle);
@@ -87,7 +70,7 @@ function turn(stored: Raster, orientation: Orientation): Raster {
   const swaps = orientation >= 5;
   const flipsX = [2, 3, 7, 8].includes(orientation);
   const flipsY = [3, 4, 6, 7].includes(orientation);
-  const [width, height] = swaps ? [stored.height, stored.width] : [stored.width, stored.height];
+  const { width, height } = turnSize(stored, orientation);
   const data = new Uint8Array(stored.data.length);
   for (let row = 0, from = 0; row < stored.height; row++) {
     const y = flipsY ? stored.height - 1 - row : row;
@@ -103,9 +86,8 @@ function turn(stored: Raster, orientation: Orientation): Raster {
 /** An upright, uncompressed PNG in the HEIC's colour space, for codecs that cannot read HEIC. */
 export async function heicToPng(bytes: Uint8Array): Promise<Uint8Array> {
   const container = readContainer(bytes);
-  const { raster, turned } = decode(bytes);
-  const upright = turned ? raster : turn(raster, container.orientation);
+  const upright = turn(decode(bytes), container.exifOnlyTurn);
   const writer = createPngWriter(upright, upright.channels);
-  const png = Buffer.concat([writer.head(), writer.rows(upright), writer.tail()]);
-  return Buffer.concat(rewrite(readContainer(png), { colourFrom: container }));
+  const png = concat([writer.head(), writer.rows(upright), writer.tail()]);
+  return concat(rewrite(readContainer(png), { colourFrom: container }));
 }

@@ -1,5 +1,5 @@
 import type { Sharp, SharpOptions } from 'sharp';
-import { readContainer, type Container } from '@/formats/container';
+import { readContainer } from '@/formats/container';
 import { rewrite } from '@/formats/rewrite';
 import type { Orientation, Raster } from '@/types/picture';
 import type { Codec, Files, Rendering } from '@/types/services';
@@ -15,30 +15,13 @@ const heic = (): typeof import('../heic') => require('../heic') as typeof import
 const DEGREES = { 1: 0, 2: 0, 3: 180, 4: 180, 5: 270, 6: 90, 7: 90, 8: 270 } as const;
 const MIRRORED = [2, 4, 5, 7];
 
-const JPEG_END = Uint8Array.of(0xff, 0xd9);
-/** Some cameras stop writing within a picture's last few blocks. */
-const LAST_BLOCKS = new Uint8Array(128);
-
 const turned = (image: Sharp, turn: Orientation): Sharp =>
   image.flop(MIRRORED.includes(turn)).rotate(DEGREES[turn]);
 
-async function decode(
-  bytes: Uint8Array,
-  container: Container,
-  ignoreIcc: boolean
-): Promise<Raster> {
-  async function attempt(input: Uint8Array, failOn: 'error' | 'warning'): Promise<Raster> {
-    const { data, info } = await turned(sharp(input, { failOn, ignoreIcc }), container.orientation)
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    return { width: info.width, height: info.height, channels: info.channels === 4 ? 4 : 3, data };
-  }
-
-  if (container.format !== 'jpeg') return attempt(bytes, 'error');
-  // Once it has an end marker, a JPEG that was cut short earns only a warning.
-  return attempt(bytes, 'error')
-    .catch(() => attempt(Buffer.concat([bytes, JPEG_END]), 'warning'))
-    .catch(() => attempt(Buffer.concat([bytes, LAST_BLOCKS, JPEG_END]), 'warning'));
+async function decode(bytes: Uint8Array, turn: Orientation, ignoreIcc: boolean): Promise<Raster> {
+  const image = turned(sharp(bytes, { failOn: 'error', ignoreIcc }), turn);
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, channels: info.channels === 4 ? 4 : 3, data };
 }
 
 function encode({ data, ...raw }: Raster, rendering: Rendering): Promise<Uint8Array> {
@@ -65,9 +48,13 @@ export function createNodeCodec(files: Files): Codec {
         bytes = await heic().heicToPng(bytes);
         container = readContainer(bytes);
       }
+      // Phones forgive a missing end marker, and libjpeg does not.
+      if (container.format === 'jpeg' && container.ending === 'unmarked') {
+        bytes = Buffer.concat(rewrite(container));
+      }
       const keepsColour = (await sharp(bytes, { failOn: 'none' }).metadata()).space !== 'cmyk';
       const colourFrom = keepsColour ? container : null;
-      let raster: Raster | null = await decode(bytes, container, keepsColour);
+      let raster: Raster | null = await decode(bytes, container.orientation, keepsColour);
       return {
         width: raster.width,
         height: raster.height,
