@@ -14,3 +14,22 @@ export function formatBytes(bytes: number, language: Language): string {
 }
 
 export const formatSize = ({ width, height }: Size): string => `${width} × ${height}`;
+
+const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const DATE_STYLES = {
+  moment: { ...DAY, hour: '2-digit', minute: '2-digit' },
+  utcDay: { ...DAY, timeZone: 'UTC' },
+  clock: { hour: '2-digit', minute: '2-digit', second: '2-digit' }
+} as const;
+
+/** Making a formatter is a slow native call on Hermes, and a list needs one for every row. */
+const formatters: Record<string, Intl.DateTimeFormat> = {};
+
+export function formatDate(
+  date: string | Date,
+  language: Language,
+  style: keyof typeof DATE_STYLES = 'moment'
+): string {
+  formatters[language + style] ??= new Intl.DateTimeFormat(language, DATE_STYLES[style]);
+  return formatters[language + style].format(new Date(date));
+}

@@ -29,3 +29,7 @@ export interface PixelSource extends Size {
   /** Crops, then resizes. Without `resize` the samples are exact. */
   read(view: { crop?: Rect; resize?: Size }): Promise<Raster>;
 }
+
+/** The size after a turn, or before it: orientations 5 to 8 swap the sides. */
+export const turnedSize = ({ width, height }: Size, turn: Orientation): Size =>
+  turn < 5 ? { width, height } : { width: height, height: width };

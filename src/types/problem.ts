@@ -29,6 +29,9 @@ export const PROBLEM_CODES = [
 ] as const;
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
 
+export const isProblemCode = (text: unknown): text is ProblemCode =>
+  PROBLEM_CODES.some(code => code === text);
+
 /** A failure with a cause that the user can be told. `lang` holds the words for each code. */
 export class Problem extends Error {
   readonly code: ProblemCode;

@@ -86,7 +86,7 @@ export const problems: ProblemWords = {
   },
   'zip-not-an-archive': {
     title: 'Ce n’est pas une archive Stillseal',
-    advice: 'Choisissez le zip créé par « Exporter l’archive » sur votre autre téléphone.'
+    advice: 'Choisissez le zip créé par « Exporter l’archive » sur votre autre téléphone.'
   },
   'zip-damaged': {
     title: 'Cette archive est endommagée',

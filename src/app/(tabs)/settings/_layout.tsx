@@ -1,0 +1,3 @@
+export { default } from '@/screens/settings/SettingsStack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,153 @@
+import { count } from './jobs';
+
+/** The words of the three tabs and of a record. */
+export const app = {
+  common: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    save: 'Save',
+    delete: 'Delete',
+    done: 'Done',
+    showAll: (amount: number) => `Show all ${amount}`,
+    showFewer: 'Show fewer',
+    retry: 'Try again',
+    loading: 'Loading…',
+    goHome: 'Go to Home',
+    openSettings: 'Open Settings',
+    summary: 'Summary',
+    details: 'Details',
+    view: 'View',
+    photo: 'Photo',
+    lost: 'This page does not exist',
+    lostAdvice: 'The link may be out of date.',
+    discard: 'Discard what you typed?',
+    discardAdvice: 'It has not been saved.',
+    discardAction: 'Discard',
+    keepEditing: 'Keep editing'
+  },
+  home: {
+    screen: 'Home',
+    tagline: 'Works offline. Nothing is uploaded.',
+    records: (amount: number) => count(amount, 'record'),
+    openArchive: 'Open archive',
+    empty: 'No protected images yet',
+    emptyAdvice: 'Photos that you clean or protect are kept here, on this device only.',
+    protect: 'Protect a photo'
+  },
+  archive: {
+    screen: 'Archive',
+    search: 'Search the archive',
+    searchHint: 'Owner, file name or note',
+    clearSearch: 'Clear search',
+    filter: 'Filter',
+    filters: { all: 'All', cleaned: 'Cleaned', watermarked: 'Watermarked' },
+    badges: {
+      cleaned: 'Cleaned',
+      watermarked: 'Watermarked',
+      fingerprinted: 'Fingerprinted',
+      processing: 'Processing',
+      failed: 'Failed'
+    },
+    empty: 'Your archive is empty',
+    noMatch: 'No record matches',
+    noMatchAdvice: 'Try other words, or another filter.',
+    unreadable: (amount: number) => `${count(amount, 'record')} could not be read`,
+    unreadableAdvice:
+      'Nothing was deleted. The file may be damaged, or come from a newer Stillseal.',
+    deleteNamed: (name: string) => `Delete ${name}`,
+    confirmDelete: 'Delete this record?',
+    confirmDeleteAdvice: (name: string) =>
+      `The stored copy of “${name}” and its history will be deleted for good. Your original, and copies that you saved or shared, stay.`,
+    deleted: 'Record deleted'
+  },
+  record: {
+    screen: 'Record',
+    file: 'File',
+    name: 'Name',
+    originalName: 'Original name',
+    created: 'Created',
+    source: 'Chosen from',
+    dimensions: 'Dimensions',
+    originalFormat: 'Original format',
+    outputFormat: 'Output format',
+    size: 'Output size',
+    id: 'Record ID',
+    note: 'Note',
+    fingerprint: 'SHA-256 fingerprint',
+    fingerprints: 'Fingerprints',
+    originalFingerprint: 'Original, as received',
+    outputFingerprint: 'Output',
+    copy: 'Copy full fingerprint',
+    copied: 'Copied',
+    watermark: 'Watermark',
+    watermarkId: 'Watermark ID',
+    ownerHash: 'Owner hash',
+    markedOn: 'Marked on',
+    payload: (version: number) => `Payload, version ${version}`,
+    removed: 'Removed metadata',
+    removedNone: 'Nothing was removed.',
+    showValues: 'Show values',
+    hideValues: 'Hide values',
+    valueElsewhere: 'Not on this device',
+    log: 'Processing log',
+    stepFailed: 'Failed',
+    history: 'Verification history',
+    historyNone: 'Not verified yet.',
+    reports: 'Exported reports',
+    withCode: 'With device binding code',
+    reverify: 'Re-verify',
+    editNote: 'Edit note'
+  },
+  exporting: {
+    title: 'Export report',
+    format: 'Report format',
+    hints: { pdf: 'For people to read, with a thumbnail.', json: 'For other software to read.' },
+    withNameAndNote: 'Include file name and note',
+    withDeviceCode: 'Include device binding code',
+    deviceCodeHint: 'Ties this report to this device. It cannot be used to track you.',
+    deviceCode: 'Device binding code',
+    action: (format: string) => `Export ${format}`
+  },
+  settings: {
+    screen: 'Settings',
+    protect: 'Protect defaults',
+    owner: 'Default owner text',
+    ownerNone: 'Not set',
+    format: 'Default output format',
+    display: 'Display',
+    appearance: 'Appearance',
+    appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    data: 'Your data',
+    help: 'Help',
+    erase: 'Delete all data',
+    eraseAdvice:
+      'Every record, stored image and setting will be deleted for good, and device binding codes will change. Your photo library is not touched.',
+    eraseField: (word: string) => `Type ${word} to confirm`,
+    eraseMismatch: (word: string) => `Type ${word}, in capitals.`,
+    eraseAction: 'Delete everything',
+    erased: 'All data deleted'
+  },
+  move: {
+    screen: 'Move to a new phone',
+    intro:
+      'Your archive is in no cloud backup. To take it along, export it here and import the zip on the other phone.',
+    from: 'On the old phone',
+    withImages: 'Include full-size images',
+    withImagesHint: (size: string) => `About ${size}. Without them, records still verify copies.`,
+    contents:
+      'The zip is not encrypted. It holds your pictures, file names, owner texts and notes, but no removed metadata.',
+    export: 'Export archive',
+    nothing: 'There is no record to export yet.',
+    exported: (amount: number) => `${count(amount, 'record')} packed`,
+    withoutImage: (amount: number) => `${amount} without a full-size image.`,
+    to: 'On the new phone',
+    importHint:
+      'Every record and image is checked first. Records that are already here are not added twice.',
+    import: 'Import archive',
+    imported: (amount: number) => `${count(amount, 'record')} added`,
+    alreadyHere: (merged: number, unchanged: number) =>
+      `${merged} updated, ${unchanged} already here.`
+  }
+};
