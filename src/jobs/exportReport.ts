@@ -6,7 +6,7 @@ import type { ReportOptions } from '@/types/options';
 import { Problem, toProblem } from '@/types/problem';
 import type { FinishedRecord, ImageRecord, ReportExport } from '@/types/record';
 import type { Files, Services } from '@/types/services';
-import { tidyAway } from './outbox';
+import { removeQuietly } from './disk';
 import { inTurn } from './pace';
 
 export async function deviceCodeOf(
@@ -59,7 +59,7 @@ async function writeReport(
     await archive.update(id, current => ({ ...current, exports: [...current.exports, exported] }));
     return path;
   } catch (error) {
-    await tidyAway(files, path);
+    await removeQuietly(files, [path]);
     throw toProblem(error, 'not-enough-storage');
   }
 }

@@ -5,8 +5,8 @@ import { Problem, toProblem, type ProblemCode } from '@/types/problem';
 import type { ArchiveEntry, ProcessingStep } from '@/types/record';
 import type { Files, Services } from '@/types/services';
 import type { Settings } from '@/types/settings';
-import { tidyAway } from './outbox';
 import { inTurn } from './pace';
+import { undoUnfinishedImport } from './transfer/undo';
 
 type Stores = Pick<Services, 'files' | 'archive' | 'settings' | 'random'>;
 
@@ -21,8 +21,9 @@ export function recover(services: Stores, keep: Intake[]): Promise<void> {
     () => sweepAfterJobs(services, keep),
     () => files.remove(OUTBOX),
     () => files.sweepCaches(),
+    () => undoUnfinishedImport(services),
     () => failInterrupted(services)
-  ] satisfies (() => Promise<void>)[];
+  ];
   return inTurn(async () => {
     for (const chore of chores) await chore().catch(() => undefined);
   });
@@ -122,7 +123,7 @@ async function eraseTheRest({ files, settings }: Stores): Promise<Settings> {
 async function finishErasing(services: Stores): Promise<void> {
   const { files, archive, settings } = services;
   if ((await files.size(ERASING)) === null) return;
-  const { records } = await archive.list();
-  if (records.length === 0) await settings.reset();
-  await tidyAway(files, ERASING);
+  const { records, unreadable } = await archive.list();
+  if (records.length + unreadable.length === 0) await settings.reset();
+  await files.remove(ERASING);
 }

@@ -2,7 +2,8 @@ import { outboxOf } from '@/archive/layout';
 import { EXTENSIONS } from '@/types/picture';
 import { Problem, toProblem } from '@/types/problem';
 import type { FinishedRecord } from '@/types/record';
-import type { Files, Services } from '@/types/services';
+import type { Services } from '@/types/services';
+import { removeQuietly } from './disk';
 
 type ImageServices = Pick<Services, 'files' | 'hasher'>;
 type CopyServices = ImageServices & Pick<Services, 'random'>;
@@ -17,10 +18,6 @@ export async function readStoredImage(
   return (await hasher.sha256(bytes)) === record.outputSha256 ? bytes : 'image-changed';
 }
 
-/** For files that the next launch sweeps anyway, so that failing to tidy up fails nothing else. */
-export const tidyAway = (files: Files, path: string): Promise<void> =>
-  files.remove(path).catch(() => undefined);
-
 /** A file's name is metadata too, so each copy that leaves gets a new and random one. */
 async function copyOut(services: CopyServices, record: FinishedRecord): Promise<string> {
   const { files, random } = services;
@@ -32,7 +29,7 @@ async function copyOut(services: CopyServices, record: FinishedRecord): Promise<
     await files.copy(record.outputPath, path);
     return path;
   } catch (error) {
-    await tidyAway(files, path);
+    await removeQuietly(files, [path]);
     throw toProblem(error, 'not-enough-storage');
   }
 }
@@ -53,6 +50,6 @@ export async function savePhoto(
   try {
     return await services.saver.save(path);
   } finally {
-    await tidyAway(services.files, path);
+    await removeQuietly(services.files, [path]);
   }
 }
