@@ -1,4 +1,5 @@
 import { readContainer } from '@/formats/container';
+import { rewrite } from '@/formats/rewrite';
 import { openPicture } from '@/platform/codec';
 import type { ManipulatorOutput } from '@/platform/codec';
 import { toProblem } from '@/types/problem';
@@ -6,6 +7,8 @@ import type { Codec, Rendering } from '@/types/services';
 import { blobOf, bytesOf, files } from './files';
 import { loadHeic } from './heavyModules';
 import { drawingSurface } from './surface';
+
+const JPEG_END = Uint8Array.of(0xff, 0xd9);
 
 const output: ManipulatorOutput = {
   async take(uri) {
@@ -44,9 +47,20 @@ function cut(
   return surface.canvas.convertToBlob({ type: `image/${format}`, quality: quality / 100 });
 }
 
+/** The same picture, in a file that a browser decodes whole and upright. */
+async function decodable(bytes: Uint8Array): Promise<Blob> {
+  const container = readContainer(bytes);
+  const { format, orientation } = container;
+  if (format === 'heic') return blobOf(await loadHeic().heicToPng(bytes));
+  // Chromium makes no bitmap of a JPEG that lacks its end marker, and ignores a second one.
+  if (format === 'jpeg') return blobOf(bytes, JPEG_END);
+  if (orientation === 1) return blobOf(bytes);
+  // It also misses a PNG's orientation when that is in a text chunk or follows the picture data.
+  return blobOf(await manipulate(blobOf(...rewrite(container)), { turn: orientation, format }));
+}
+
 async function decode(bytes: Uint8Array): Promise<{ file: Blob; bitmap: ImageBitmap }> {
-  const isHeic = readContainer(bytes).format === 'heic';
-  const file = blobOf(isHeic ? await loadHeic().heicToPng(bytes) : bytes);
+  const file = await decodable(bytes);
   return { file, bitmap: await createImageBitmap(file) };
 }
 

@@ -8,7 +8,7 @@ const DOWNLOAD_MS = 60_000;
 const GAP_MS = 120;
 
 async function download(path: string, type = 'application/octet-stream'): Promise<void> {
-  const href = URL.createObjectURL(new Blob([await readBlob(path)], { type }));
+  const href = URL.createObjectURL(await readBlob(path, type));
   const name = path.slice(path.lastIndexOf('/') + 1);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);

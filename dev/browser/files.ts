@@ -4,11 +4,14 @@ import { Problem } from '@/types/problem';
 import type { Files } from '@/types/services';
 import { isOn } from './device';
 
-// The private folder, in IndexedDB. A file is one or more blobs, keyed by path and offset, so that
-// appending writes only the new bytes. The browser keeps blobs outside JavaScript's memory.
+// The private folder, in IndexedDB. A file is a row of numbered pieces, so that appending writes
+// only the new bytes.
+
+/** A blob stays outside JavaScript's memory. Text is several times quicker as it is. */
+type Piece = Blob | string;
 
 interface Schema extends DBSchema {
-  pieces: { key: [path: string, offset: number]; value: Blob };
+  pieces: { key: [path: string, index: number]; value: Piece };
 }
 type Pieces = IDBPObjectStore<Schema, ['pieces'], 'pieces', 'readwrite'>;
 
@@ -26,7 +29,7 @@ const prefixOf = (folder: string): string => (folder ? `${folder}/` : '');
 const folderKeys = (folder: string): IDBKeyRange =>
   IDBKeyRange.bound([prefixOf(folder)], [`${prefixOf(folder)}\uffff`]);
 
-export const blobOf = (content: Uint8Array | string): Blob => new Blob([content as BlobPart]);
+export const blobOf = (...parts: Uint8Array[]): Blob => new Blob(parts as BlobPart[]);
 export const bytesOf = async (blob: Blob | Response): Promise<Uint8Array> =>
   new Uint8Array(await blob.arrayBuffer());
 
@@ -45,33 +48,36 @@ async function change(path: string, work: (pieces: Pieces) => Promise<unknown>):
   }
 }
 
-const piecesOf = async (path: string): Promise<Blob[]> =>
+const piecesAt = async (path: string): Promise<Piece[]> =>
   (await database).getAll('pieces', fileKeys(path));
 
-export async function readBlob(path: string): Promise<Blob> {
-  const pieces = await piecesOf(path);
+async function load(path: string): Promise<Piece> {
+  const pieces = await piecesAt(path);
   if (pieces.length === 0) throw new Error(`No file at ${path}`);
-  return new Blob(pieces);
+  return pieces.length === 1 ? pieces[0] : new Blob(pieces);
 }
 
-export function writeBlob(path: string, blob: Blob): Promise<void> {
+export const readBlob = async (path: string, type?: string): Promise<Blob> =>
+  new Blob([await load(path)], { type });
+
+export function store(path: string, content: Piece): Promise<void> {
   return change(path, pieces =>
-    Promise.all([pieces.delete(fileKeys(path)), pieces.put(blob, [path, 0])])
+    Promise.all([pieces.delete(fileKeys(path)), pieces.put(content, [path, 0])])
   );
 }
 
 export const files: Files = {
   read: async path => bytesOf(await readBlob(path)),
-  readText: async path => (await readBlob(path)).text(),
+  readText: path => load(path).then(file => (typeof file === 'string' ? file : file.text())),
   readRange: async (path, offset, length) =>
     bytesOf((await readBlob(path)).slice(offset, offset + length)),
-  write: (path, content) => writeBlob(path, blobOf(content)),
+  write: (path, content) => store(path, typeof content === 'string' ? content : blobOf(content)),
 
   append(path, bytes) {
     const piece = blobOf(bytes);
     return change(path, async pieces => {
-      const last = await pieces.openCursor(fileKeys(path), 'prev');
-      await pieces.put(piece, [path, last ? last.key[1] + last.value.size : 0]);
+      const last = await pieces.openKeyCursor(fileKeys(path), 'prev');
+      await pieces.put(piece, [path, last ? last.key[1] + 1 : 0]);
     });
   },
 
@@ -79,7 +85,7 @@ export const files: Files = {
     await files.copy(from, to);
     await files.remove(from);
   },
-  copy: async (from, to) => writeBlob(to, await readBlob(from)),
+  copy: async (from, to) => store(to, await load(from)),
   remove: path =>
     change(path, pieces =>
       Promise.all([pieces.delete(fileKeys(path)), pieces.delete(folderKeys(path))])
@@ -91,8 +97,8 @@ export const files: Files = {
   },
 
   async size(path) {
-    const pieces = await piecesOf(path);
-    return pieces.length === 0 ? null : pieces.reduce((sum, piece) => sum + piece.size, 0);
+    const pieces = await piecesAt(path);
+    return pieces.length === 0 ? null : new Blob(pieces).size;
   },
 
   async freeSpace() {

@@ -2,12 +2,12 @@ import { createPicker } from '@/platform/picker';
 import type { Claimer } from '@/platform/picker';
 import type { Inbox, PickedFile, Picker } from '@/types/services';
 import { isOn } from './device';
-import { writeBlob } from './files';
+import { store } from './files';
 
 const claimFile: Claimer = ({ uri, file }) => {
   URL.revokeObjectURL(uri);
   if (!file) throw new Error('The picker gave no file');
-  return path => writeBlob(path, file);
+  return path => store(path, file);
 };
 
 /**
@@ -44,7 +44,7 @@ export function createDropInbox(): Inbox {
     if (!event.dataTransfer?.files.length) return;
     event.preventDefault();
     for (const file of event.dataTransfer.files) {
-      waiting.push({ name: file.name, source: 'files', claim: path => writeBlob(path, file) });
+      waiting.push({ name: file.name, source: 'files', claim: path => store(path, file) });
     }
     watchers.forEach(onArrival => onArrival());
   });

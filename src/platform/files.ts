@@ -1,5 +1,6 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 import type { FileHandle } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Problem } from '@/types/problem';
 import type { Files } from '@/types/services';
 import { sweepCaches } from './caches';
@@ -51,7 +52,11 @@ export const files: Files = {
     for (const entry of entries) if (entry.exists) entry.delete();
   },
 
-  list: async folder => entriesOf(folderAt(folder)).map(entry => entry.name),
+  async list(path) {
+    const folder = folderAt(path);
+    // `Directory.list` would block while it makes a native object for each of thousands of records.
+    return folder.exists ? readDirectoryAsync(folder.uri) : [];
+  },
 
   async size(path) {
     const file = fileAt(path);

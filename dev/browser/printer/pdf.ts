@@ -8,7 +8,7 @@ import {
   setFontAndSize,
   setTextMatrix,
   showText
-} from 'pdf-lib';
+} from 'pdf-lib/dist/pdf-lib.min';
 import type { PDFContext, PDFPage, PDFRef } from 'pdf-lib';
 import { PAPER } from '@/types/services';
 import type { Line } from './lines';
