@@ -1,0 +1,76 @@
+import { dictionaries } from '@/lang';
+import type { JobKind } from '@/types/job';
+import type { Language } from '@/types/settings';
+import type { App, TestFile } from './support';
+
+type Role = Parameters<App['page']['getByRole']>[0];
+
+/** The app as a user works it: by the roles and words on the screen. */
+export function userOf(app: App, language: Language = 'en') {
+  const { page } = app;
+  const words = dictionaries[language];
+  // A sheet comes last in the page, so the last match is the one on top.
+  const control = (role: Role, name: string | RegExp) =>
+    page.getByRole(role, { name, exact: true }).last();
+  const text = (wanted: string | RegExp) =>
+    page.getByText(wanted, { exact: true }).filter({ visible: true });
+  const tap = (name: string | RegExp, role: Role = 'button') => control(role, name).click();
+  const see = (wanted: string | RegExp) => text(wanted).first().waitFor();
+  const type = (label: string, typed: string) => control('textbox', label).fill(typed);
+
+  async function pick(
+    kind: JobKind,
+    files: TestFile | TestFile[],
+    source: 'library' | 'files' = 'library'
+  ) {
+    await tap(words.kinds[kind].title);
+    await app.choose(files, () => tap(words.importing[source]));
+  }
+
+  return {
+    words,
+    control,
+    text,
+    tap,
+    see,
+    type,
+    pick,
+    back: () => tap(words.common.back),
+    toggle: (name: string) => tap(name, 'switch'),
+    row: (name: string) => page.getByRole('button').filter({ hasText: name }).first(),
+    share: () => app.download(() => tap(words.result.share)),
+
+    /** From Home to Result. */
+    async clean(file: TestFile) {
+      await pick('clean', file);
+      await tap(words.review.clean(1));
+      await see(words.result.cleaned);
+    },
+
+    /** From Home to Result. */
+    async protect(file: TestFile, owner = 'Studio A', note = '') {
+      await pick('protect', file);
+      await type(words.protect.owner, owner);
+      await type(words.protect.note, note);
+      await tap(words.protect.run(1));
+      await see(words.result.protected);
+    },
+
+    /** From the Settings tab. */
+    async eraseAll() {
+      await tap(words.settings.erase);
+      await type(words.settings.eraseField('DELETE'), 'DELETE');
+      await tap(words.settings.eraseAction);
+      await tap(words.common.done);
+    },
+
+    /** What the archive holds, newest first. */
+    entries: () =>
+      page.evaluate(async () => {
+        const { records } = await stillseal.archive.list();
+        return Promise.all(records.map(({ id }) => stillseal.archive.get(id)));
+      })
+  };
+}
+
+export type User = ReturnType<typeof userOf>;
