@@ -1,10 +1,9 @@
 import libheif from 'libheif-js/wasm-bundle';
 import { concat } from '@/formats/bytes';
 import { readContainer } from '@/formats/container';
-import { turnSize } from '@/formats/orientation';
 import { createPngWriter } from '@/formats/pngWriter';
 import { rewrite } from '@/formats/rewrite';
-import type { Orientation, Raster } from '@/types/picture';
+import { turnedSize, type Orientation, type Raster } from '@/types/picture';
 
 // This uses libheif's C interface, as its JavaScript one logs errors where it should throw them.
 
@@ -70,7 +69,7 @@ function turn(stored: Raster, orientation: Orientation): Raster {
   const swaps = orientation >= 5;
   const flipsX = [2, 3, 7, 8].includes(orientation);
   const flipsY = [3, 4, 6, 7].includes(orientation);
-  const { width, height } = turnSize(stored, orientation);
+  const { width, height } = turnedSize(stored, orientation);
   const data = new Uint8Array(stored.data.length);
   for (let row = 0, from = 0; row < stored.height; row++) {
     const y = flipsY ? stored.height - 1 - row : row;

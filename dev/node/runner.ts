@@ -2,9 +2,10 @@ import { join, resolve } from 'node:path';
 import { idOfFile, IMAGES, IMPORT_UNDO, isRecordId, OUTBOX, THUMBS, WORK } from '@/archive/layout';
 import { createSettingsStore } from '@/archive/settingsStore';
 import { clean } from '@/jobs/clean';
+import { findMark } from '@/jobs/findMark';
 import { recover } from '@/jobs/housekeeping';
 import { claim, discard, examine } from '@/jobs/intake';
-import { protect } from '@/jobs/protect';
+import { protectUnasked } from '@/jobs/protect';
 import { verify } from '@/jobs/verify';
 import { problems } from '@/lang/en/problems';
 import type { Intake } from '@/types/job';
@@ -31,16 +32,10 @@ const JOBS: Record<Command['kind'], Job> = {
 
   async protect(services, intake, command) {
     const photo = await examine(services, intake);
-    const options = { ownerText: command.owner, format: command.format, strip: true, note: '' };
-    const attempt = async (watermark: boolean): Promise<object> => ({
-      ...outputOf(await protect(services, photo, { ...options, watermark }), command),
-      alreadyMarked: !watermark
-    });
-    // For a marked photo the app's form offers the other steps. Here there is nobody to ask.
-    return attempt(true).catch((error: unknown) => {
-      if (toProblem(error).code === 'already-marked') return attempt(false);
-      throw error;
-    });
+    const { owner: ownerText, format } = command;
+    const options = { ownerText, format, strip: true, watermark: true, note: '' };
+    const record = await protectUnasked(services, photo, options);
+    return { ...outputOf(record, command), alreadyMarked: !!(await findMark(services, photo)) };
   },
 
   async verify(services, intake) {

@@ -30,13 +30,12 @@ export async function readMark(
   const { breathe } = workspace;
   if (file.format === 'png') {
     const readFine = (samples: OpenPicture): Promise<Reading | null> =>
-      readFineMark(pixelSourceOf(samples, breathe), breathe);
-    // A full disk must not stop a check: the sturdy mark needs no copy.
-    const bare = await writeBareCopy(workspace, file.path).catch(() => null);
+      readFineMark(pixelSourceOf(workspace, samples), breathe);
+    const bare = await writeBareCopy(workspace, file.path);
     const fine = await (bare ? withPicture(workspace, bare, readFine) : readFine(picture));
     if (fine) return fine;
   }
-  return readSturdyMark(pixelSourceOf(picture, breathe), breathe);
+  return readSturdyMark(pixelSourceOf(workspace, picture), breathe);
 }
 
 /** Searches a photo once, however often it is asked. */

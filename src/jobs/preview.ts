@@ -3,7 +3,7 @@ import type { Intake, Run } from '@/types/job';
 import type { CleanOptions } from '@/types/options';
 import { EXTENSIONS } from '@/types/picture';
 import type { JobServices } from '@/types/services';
-import { containerAt } from './disk';
+import { containerAt, removeQuietly } from './disk';
 import { checkPixels } from './limits';
 import { turnFor } from './output/plan';
 import { sealThumbnail } from './output/seal';
@@ -22,13 +22,15 @@ export function makePreview(
     checkPixels(container);
     const format = container.hasAlpha ? 'png' : 'jpeg';
     const turn = turnFor(container.orientation, keepOrientation);
-    const draft = workspace.scratchPath();
-    await withPicture(workspace, intake.path, picture =>
-      sealThumbnail(workspace, draft, picture, { format, turn })
-    );
-    await workspace.breathe();
     const path = `${workFolderOf(intake.id)}/${services.random.hex(8)}.${EXTENSIONS[format]}`;
-    await services.files.move(draft, path);
-    return path;
+    try {
+      await withPicture(workspace, intake.path, picture =>
+        sealThumbnail(workspace, path, picture, { format, turn })
+      );
+      return path;
+    } catch (error) {
+      await removeQuietly(services.files, [path]);
+      throw error;
+    }
   });
 }

@@ -1,7 +1,7 @@
 import { formatOfPath } from '@/archive/layout';
 import { readContainer } from '@/formats/container';
 import type { Intake, Run, Verdict } from '@/types/job';
-import type { InputFormat, OutputFormat } from '@/types/picture';
+import type { InputFormat, PixelSource } from '@/types/picture';
 import { Problem, toProblem } from '@/types/problem';
 import type { FinishedRecord, ImageRecord, Verification } from '@/types/record';
 import type { Hasher, JobServices } from '@/types/services';
@@ -14,7 +14,7 @@ import { readMark } from './findMark';
 import { readIntake } from './intake';
 import { checkPixels, MAX_BYTES } from './limits';
 import { withPicture, type OpenPicture } from './pixels/picture';
-import { pixelSourceOf } from './pixels/pieces';
+import { jpegSourceOf, pixelSourceOf } from './pixels/pieces';
 import { createMeter, type Meter } from './progress';
 import { inWorkspace, type Workspace } from './workspace';
 
@@ -60,19 +60,14 @@ function compare(
   copy: OpenPicture,
   reading: Reading
 ): Promise<Changes> {
-  const { breathe } = workspace;
-  const against = (path: string, pieces: OutputFormat): Promise<Changes> =>
+  const exactly = (picture: OpenPicture): PixelSource => pixelSourceOf(workspace, picture);
+  const against = (path: string, sourceOf: typeof exactly): Promise<Changes> =>
     withPicture(workspace, path, stored =>
-      findChanges(
-        pixelSourceOf(stored, breathe, pieces),
-        pixelSourceOf(copy, breathe),
-        reading,
-        record,
-        breathe
-      )
+      findChanges(sourceOf(stored), exactly(copy), reading, record, workspace.breathe)
     );
-  return against(record.outputPath, 'png')
-    .catch(() => against(record.thumbPath, formatOfPath(record.thumbPath)))
+  const { outputPath, thumbPath } = record;
+  return against(outputPath, exactly)
+    .catch(() => against(thumbPath, formatOfPath(thumbPath) === 'jpeg' ? jpegSourceOf : exactly))
     .catch(() => ({ linedUp: false }));
 }
 

@@ -18,12 +18,6 @@ export function problemOf(error: unknown, signal?: AbortSignal): Problem {
   return signal?.aborted ? new Problem('cancelled') : toProblem(error);
 }
 
-/** Like `Promise.all`, but a failure waits for the other, so that nothing writes after the job. */
-export async function together<A, B>(a: Promise<A>, b: B | Promise<B>): Promise<[A, B]> {
-  await Promise.allSettled([a, b]);
-  return [await a, await b];
-}
-
 /** Waits for its turn, so that only one job at a time holds decoded pictures. */
 export function inWorkspace<T>(
   services: JobServices,

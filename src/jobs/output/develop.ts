@@ -7,10 +7,10 @@ import type { InputFormat, Size } from '@/types/picture';
 import { Problem } from '@/types/problem';
 import { containerAt, removeQuietly } from '../disk';
 import { markOf, readMark } from '../findMark';
-import { redraw, type Redrawn } from '../pixels/bands';
+import { redraw, type Redrawn } from '../pixels/redraw';
 import { withPicture, type OpenPicture } from '../pixels/picture';
 import { createMeter, type Meter } from '../progress';
-import { together, type Workspace } from '../workspace';
+import type { Workspace } from '../workspace';
 import { isBanded, type Plan } from './plan';
 import { seal, sealThumbnail, type Sealed } from './seal';
 import type { StepLog } from './stepLog';
@@ -104,10 +104,15 @@ async function store(job: Job, picture: OpenPicture, redrawn?: Redrawn): Promise
   const carryFrom = plan.strip ? undefined : await containerAt(workspace.files, photo.path);
   const thumbFormat = redrawn?.transparent ? 'png' : 'jpeg';
   const [outputPath, thumbPath] = [outputPathOf(id, format), thumbPathOf(id, thumbFormat)];
-  const [sealed] = await together(
-    seal(workspace, outputPath, () => encode(job, picture), { colourFrom, carryFrom }),
-    sealThumbnail(workspace, thumbPath, picture, { format: thumbFormat, turn, colourFrom })
-  );
+  const output = seal(workspace, outputPath, () => encode(job, picture), { colourFrom, carryFrom });
+  const thumbnail = sealThumbnail(workspace, thumbPath, picture, {
+    format: thumbFormat,
+    turn,
+    colourFrom
+  });
+  // A failure waits for the other, so that nothing is written after the job has tidied up.
+  await Promise.allSettled([output, thumbnail]);
+  const [sealed] = await Promise.all([output, thumbnail]);
   if (plan.strip) log.succeed();
   log.begin('hash');
   log.succeed('SHA-256');
