@@ -1,7 +1,8 @@
 /** Gives undefined for text that is not JSON, such as a file whose write was cut short. */
 export function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    // Trimming takes off the byte order mark that some editors add.
+    return JSON.parse(text.trim());
   } catch {
     return undefined;
   }

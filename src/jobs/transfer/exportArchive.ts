@@ -18,7 +18,7 @@ import {
 } from './contents';
 import { localEntry } from './localEntry';
 import { requireSpace } from './space';
-import { createZip, type ZipInProgress } from './zipFile';
+import { createZipWriter, type ZipWriter } from './zipWriter';
 
 type ExportServices = Pick<Services, 'files' | 'archive' | 'hasher' | 'random' | 'sharer'>;
 
@@ -42,22 +42,21 @@ export async function exportArchive(
   run: Run = {}
 ): Promise<ExportSummary> {
   const path = `${ZIP_OUTBOX}/stillseal-archive-${services.random.hex(8)}.zip`;
-  const summary = await inTurn(async () => {
-    try {
-      await services.files.remove(ZIP_OUTBOX);
-      return await pack({ ...services, withImages, breathe: createBreathe(run.signal) }, path, run);
-    } catch (error) {
-      await removeQuietly(services.files, [ZIP_OUTBOX]);
-      throw problemOf(error, run.signal);
-    }
-  });
-  await services.sharer.share(path, 'application/zip');
-  return summary;
+  const packing = { ...services, withImages, breathe: createBreathe(run.signal) };
+  try {
+    const summary = await inTurn(() => pack(packing, path, run));
+    await services.sharer.share(path, 'application/zip');
+    return summary;
+  } catch (error) {
+    await removeQuietly(services.files, [path]);
+    throw problemOf(error, run.signal);
+  }
 }
 
 async function pack(packing: Packing, path: string, run: Run): Promise<ExportSummary> {
   const meter = createMeter(run, { pack: ['pack', 1] });
   meter('pack');
+  await packing.files.remove(ZIP_OUTBOX);
   const listing = await packing.archive.list();
   const records = listing.records.filter(record => record.status !== 'processing');
   const sizes: number[] = [];
@@ -65,7 +64,7 @@ async function pack(packing: Packing, path: string, run: Run): Promise<ExportSum
   const total = sizes.reduce((sum, size) => sum + size, 0);
   await requireSpace(packing.files, total);
 
-  const zip = createZip(packing, path);
+  const zip = createZipWriter(packing, path);
   const ids: string[] = [];
   let withoutImage = 0;
   let packed = 0;
@@ -106,7 +105,7 @@ async function sizeOf(
 /** An image that has changed stays behind, since the other phone would refuse the whole zip. */
 async function packPictures(
   packing: Packing,
-  zip: ZipInProgress,
+  zip: ZipWriter,
   record: FinishedRecord
 ): Promise<Enclosed> {
   const { files, hasher, withImages } = packing;

@@ -1,8 +1,7 @@
 import { workFolderOf } from '@/archive/layout';
 import type { Run } from '@/types/job';
 import type { JobServices, PickedFile } from '@/types/services';
-import { failAs } from '../disk';
-import { claim, discard } from '../intake';
+import { failAs, removeQuietly } from '../disk';
 import { createBreathe, inTurn } from '../pace';
 import { createMeter } from '../progress';
 import { problemOf } from '../workspace';
@@ -11,7 +10,7 @@ import { localEntry } from './localEntry';
 import { merge } from './merge';
 import { beginImport, keepImport, noteStep, undoUnfinishedImport } from './undo';
 import { unpack, type Unpacking } from './unpack';
-import { openZip } from './zipFile';
+import { openZip } from './zipReader';
 
 export type ImportSummary = Record<'added' | 'merged' | 'unchanged', number>;
 
@@ -24,20 +23,21 @@ export function importArchive(
   const meter = createMeter(run, { check: ['check', 3], merge: ['merge', 1] });
   return inTurn(async () => {
     meter('check');
-    const intake = await claim(services, pick);
-    const folder = `${workFolderOf(intake.id)}/unpacked`;
+    const folder = workFolderOf(services.random.uuid());
+    const path = `${folder}/picked.zip`;
     const unpacking = { ...services, folder, breathe: createBreathe(run.signal) };
     try {
-      const zip = await openZip(unpacking, intake.path);
+      await pick.claim(path).catch(failAs('unreadable-file'));
+      const zip = await openZip(unpacking, path);
       const ids = await unpack(unpacking, zip, part => meter('check', part));
-      await services.files.remove(intake.path);
+      await services.files.remove(path);
       const merging = mergeAll(unpacking, ids, part => meter('merge', part));
       return await merging.catch(failAs('not-enough-storage'));
     } catch (error) {
       throw problemOf(error, run.signal);
     } finally {
       // In this order, since undoing may need the room. If it fails, the next launch does it.
-      await discard(services, intake);
+      await removeQuietly(services.files, [folder]);
       await undoUnfinishedImport(services).catch(() => undefined);
     }
   });
@@ -53,10 +53,10 @@ async function mergeAll(
   await undoUnfinishedImport(unpacking);
   await beginImport(files);
   for (const [at, id] of ids.entries()) {
-    await breathe();
     const text = await files.readText(`${folder}/${zippedRecordOf(id)}`);
     summary[await mergeOne(unpacking, parsePackedRecord(text, id))]++;
     onProgress((at + 1) / ids.length);
+    await breathe();
   }
   await keepImport(files);
   return summary;

@@ -1,86 +1,69 @@
 import type { Breathe } from '@/types/job';
 import { Problem } from '@/types/problem';
 import type { JobServices } from '@/types/services';
-import { appendParts } from '../disk';
-import {
-  isZippedPicture,
-  MANIFEST,
-  parseManifest,
-  parsePackedRecord,
-  zippedRecordOf
-} from './contents';
+import { appendParts, failAs } from '../disk';
+import { MANIFEST, parseManifest, parsePackedRecord, zippedRecordOf } from './contents';
 import { requireSpace } from './space';
-import type { Zip, ZippedFile } from './zipFile';
+import type { ZipEntry } from './zipDirectory';
+import type { ZipReader } from './zipReader';
 
-const MAX_TEXT_BYTES = 16_000_000;
-/** Above the largest PNG that 40 megapixels can make. */
-const MAX_PICTURE_BYTES = 330_000_000;
 /** A real archive is mostly pictures, which hardly deflate. A bomb grows a thousandfold. */
-const MAX_GROWTH = 50;
+const largestUnpackedSize = (zipSize: number): number => 16_000_000 + 50 * zipSize;
 
 export interface Unpacking extends JobServices {
   breathe: Breathe;
-  /** Where the zip's files wait, under their own names, until all of them have passed. */
+  /** Where the zip's files wait until all of them have passed. */
   folder: string;
 }
 
-async function readWithin(file: ZippedFile, kind: 'text' | 'picture'): Promise<Uint8Array> {
-  const limit = kind === 'text' ? MAX_TEXT_BYTES : MAX_PICTURE_BYTES;
-  if (file.size === 0 || file.size > limit) throw new Problem('zip-damaged');
-  // A picture has its SHA-256 instead, which a phone computes natively and far faster.
-  return file.read({ checkCrc32: kind === 'text' });
+/** The files by their names from the manifest's folder, since zipping again may add one on top. */
+async function survey(zip: ZipReader, breathe: Breathe): Promise<Map<string, ZipEntry>> {
+  const entries: ZipEntry[] = [];
+  for (const entry of zip.entries()) {
+    entries.push(entry);
+    await breathe();
+  }
+  const [top] = entries
+    .filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))
+    .map(({ name }) => name.slice(0, -MANIFEST.length))
+    .sort((one, other) => one.length - other.length);
+  if (top === undefined) throw new Problem('zip-not-an-archive');
+  const inside = entries.filter(({ name }) => name.startsWith(top));
+  return new Map(inside.map(entry => [entry.name.slice(top.length), entry]));
 }
 
-const toText = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
-
-/** Reads the directory and the manifest. `top` is the folder that zipping again may have added. */
-async function survey(zip: Zip): Promise<{ ids: string[]; top: string; size: number }> {
-  let manifest: ZippedFile | undefined;
-  let size = 0;
-  await zip.each(file => {
-    size += file.size;
-    const isManifest = `/${file.name}`.endsWith(`/${MANIFEST}`);
-    if (isManifest && (!manifest || file.name.length < manifest.name.length)) manifest = file;
-  });
-  if (!manifest) throw new Problem('zip-not-an-archive');
-  const ids = parseManifest(toText(await readWithin(manifest, 'text')));
-  if (size > MAX_TEXT_BYTES + MAX_GROWTH * zip.size) throw new Problem('zip-damaged');
-  return { ids, top: manifest.name.slice(0, -MANIFEST.length), size };
-}
-
-/** Unpacks and checks every record and picture, and gives the records' ids. */
+/** Unpacks and checks each record with its pictures, and gives their ids. Other files are ignored. */
 export async function unpack(
   unpacking: Unpacking,
-  zip: Zip,
+  zip: ZipReader,
   onProgress: (part: number) => void
 ): Promise<string[]> {
-  const { files, hasher, folder } = unpacking;
-  const { ids, top, size } = await survey(zip);
-  await requireSpace(files, size);
+  const { files, hasher, folder, breathe } = unpacking;
+  const entries = await survey(zip, breathe);
+  let total = 0;
+  let done = 0;
+  entries.forEach(entry => (total += entry.size));
 
-  const recordIds = new Map(ids.map(id => [zippedRecordOf(id), id]));
-  /** Each unpacked file's name, with its hash if it is a picture. */
-  const found = new Map<string, string | null>();
-  const promised = new Map<string, string | null>(ids.map(id => [zippedRecordOf(id), null]));
-
-  async function take(file: ZippedFile, name: string): Promise<void> {
-    const id = recordIds.get(name);
-    if (!id && !isZippedPicture(name)) return;
-    if (found.has(name)) throw new Problem('zip-damaged');
-    const bytes = await readWithin(file, id ? 'text' : 'picture');
-    const pictures = id ? parsePackedRecord(toText(bytes), id).pictures : [];
-    for (const picture of pictures) promised.set(picture.name, picture.sha256);
-    found.set(name, id ? null : await hasher.sha256(bytes));
-    await appendParts(unpacking, `${folder}/${name}`, [bytes]);
+  function take(name: string): ZipEntry {
+    const entry = entries.get(name);
+    if (!entry?.size) throw new Problem('zip-damaged');
+    done += entry.size;
+    return entry;
   }
 
-  let done = 0;
-  await zip.each(async file => {
-    if (file.name.startsWith(top)) await take(file, file.name.slice(top.length));
-    onProgress((done += file.size) / size);
-  });
-  promised.forEach((sha256, name) => {
-    if (found.get(name) !== sha256) throw new Problem('zip-damaged');
-  });
+  const ids = parseManifest(await zip.text(take(MANIFEST)));
+  if (total > largestUnpackedSize(zip.size)) throw new Problem('zip-damaged');
+  await requireSpace(files, total);
+
+  for (const id of ids) {
+    const text = await zip.text(take(zippedRecordOf(id)));
+    for (const { name, sha256 } of parsePackedRecord(text, id).pictures) {
+      const bytes = await zip.picture(take(name));
+      if ((await hasher.sha256(bytes)) !== sha256) throw new Problem('zip-damaged');
+      await appendParts(unpacking, `${folder}/${name}`, [bytes]);
+    }
+    await files.write(`${folder}/${zippedRecordOf(id)}`, text).catch(failAs('not-enough-storage'));
+    onProgress(done / total);
+  }
   return ids;
 }
