@@ -16,6 +16,7 @@ export type BlockKind =
   /** JUMBF boxes. */
   | 'c2pa'
   | 'thumbnail'
+  | 'preview'
   | 'picture'
   | 'depthMap'
   | 'gainMap'
@@ -33,6 +34,8 @@ export interface Block {
   /** Where it sits, such as `APP1` or `eXIf`. For text, its keyword. */
   name: string;
   data: Uint8Array;
+  /** The name that a PNG gives its profile. */
+  label?: string;
   /** `data` is a zlib stream. */
   deflated?: boolean;
   /** `data`, once inflated, is a hex dump in ImageMagick's "raw profile" layout. */

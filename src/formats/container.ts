@@ -6,6 +6,7 @@ import { JPEG_SIGNATURE } from './jpeg/markers';
 import { type Jpeg, readJpeg } from './jpeg/read';
 import { PNG_SIGNATURE } from './png/chunks';
 import { type Png, readPng } from './png/read';
+import { firstMatch } from './rules';
 
 export type Container = Jpeg | Png | Heic;
 
@@ -32,7 +33,7 @@ export function sniff(bytes: Uint8Array): InputFormat {
   const brands = hasText(bytes, 'ftyp', 4) ? head.slice(8, u32(bytes, 0)) : '';
   if (/avi[fs]/.test(brands)) throw new Problem('unsupported-format', { fact: 'AVIF' });
   if (/hei[cxms]|hev[cx]|mif[12]/.test(brands)) return 'heic';
-  const fact = OTHER_FORMATS.find(([pattern]) => pattern.test(head))?.[1];
+  const fact = firstMatch(OTHER_FORMATS, head);
   throw fact ? new Problem('unsupported-format', { fact }) : new Problem('not-a-photo');
 }
 

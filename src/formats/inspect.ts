@@ -1,24 +1,16 @@
 import { KEPT_BLOCKS, type KeptBlock } from '@/types/metadata';
 import type { Block } from './blocks';
-import { bufferOf } from './bytes';
-import { ANONYMOUS, readProfile, writeProfile } from './colour/profile';
+import { isAnonymous } from './colour/profile';
 import type { Container } from './container';
 import { isCommon } from './jpeg/coding';
 import { IPTC_RESOURCE, readResources } from './photoshop';
 import { unpack } from './unpack';
 
-/** A profile is clean if rebuilding it changes no byte. */
-export function isAnonymous({ data }: Block): boolean {
-  const profile = readProfile(data);
-  const rebuilt = profile && writeProfile(profile);
-  return !!rebuilt && bufferOf(rebuilt).equals(bufferOf(data));
-}
-
-function keptAs(block: Block, { format }: Container): KeptBlock | null {
+function keptAs(block: Block): KeptBlock | null {
   if (block.deflated) return null;
   switch (block.kind) {
     case 'profile':
-      return isAnonymous(block) && (format !== 'png' || block.name === ANONYMOUS) ? 'colour' : null;
+      return isAnonymous(block) ? 'colour' : null;
     case 'exif':
       return 'exif';
     case 'xmp':
@@ -42,7 +34,7 @@ export function inspect(container: Container): { kept: KeptBlock[]; leftovers: s
   const leftovers = new Set<string>();
   if (Object.keys(container.colourChunks).length) kept.add('colour');
   for (const block of unpack(container.blocks)) {
-    const allowed = keptAs(block, container);
+    const allowed = keptAs(block);
     if (allowed) kept.add(allowed);
     else leftovers.add(block.kind);
   }

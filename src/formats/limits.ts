@@ -8,6 +8,8 @@ export const LIMITS = {
   codedBlocks: 4_000_000,
   /** What all the compressed chunks of a PNG may inflate to, together. */
   inflatedBytes: 8_000_000,
+  /** How far into bytes of no known layout we look for a picture, a video, EXIF or XMP. */
+  searchedBytes: 1_000_000,
   /** Entries in one EXIF directory, resources in one Photoshop block, tags in one profile. */
   entries: 1_000,
   /** Values in one XMP packet or C2PA assertion. */

@@ -4,7 +4,7 @@ import { LIMITS } from './limits';
 export const PHOTOSHOP_HEADER = 'Photoshop 3.0\0';
 export const IPTC_RESOURCE = 0x0404;
 const SIGNATURES = ['8BIM', 'PHUT', 'DCSR', 'AgHg', 'MeSa'];
-const DATASET_MARKER = 0x1c;
+export const DATASET_MARKER = 0x1c;
 
 interface Resource {
   id: number;

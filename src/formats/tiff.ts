@@ -34,7 +34,7 @@ interface Directory {
 }
 
 type DirectoryName = 'ifd0' | 'exif' | 'gps' | 'interop';
-const DIRECTORY_NAMES: DirectoryName[] = ['ifd0', 'exif', 'gps', 'interop'];
+export const DIRECTORY_NAMES: DirectoryName[] = ['ifd0', 'exif', 'gps', 'interop'];
 
 export interface Tiff extends Record<DirectoryName, Entry[]>, Omit<Directory, 'entries'> {
   littleEndian: boolean;

@@ -1,3 +1,4 @@
+import type { Block } from '../blocks';
 import { be32, bufferOf, concat, fourCc, hasText, lengthOf, type Piece, u32 } from '../bytes';
 import { LIMITS } from '../limits';
 import { copyColourTag, paddingFor } from './tagBodies';
@@ -101,4 +102,11 @@ export function writeProfile(profile: Profile): Uint8Array | null {
   bytes.set(concat(directory), HEADER_SIZE);
   for (const { body, start } of placed) bytes.set(body, start);
   return bytes;
+}
+
+/** A profile is clean if it has no name, and rebuilding it changes no byte. */
+export function isAnonymous({ data, label = ANONYMOUS }: Block): boolean {
+  const profile = label === ANONYMOUS && readProfile(data);
+  const rebuilt = profile && writeProfile(profile);
+  return !!rebuilt && bufferOf(rebuilt).equals(bufferOf(data));
 }

@@ -1,4 +1,5 @@
 import { be32, concat, fourCc, lengthOf, type Piece, u16, u32 } from '../bytes';
+import { firstMatch } from '../rules';
 
 // Copies of a profile's numeric tags (ICC.1:2022, section 10) that hold the numbers which their
 // type calls for and nothing else: no reserved bytes, padding or excess.
@@ -87,5 +88,5 @@ const COLOUR_TAGS: [RegExp, (body: Uint8Array) => Uint8Array | null][] = [
 
 /** Null for any other tag, and for one that is malformed. */
 export function copyColourTag(signature: string, body: Uint8Array): Uint8Array | null {
-  return COLOUR_TAGS.find(([pattern]) => pattern.test(signature))?.[1](body) ?? null;
+  return firstMatch(COLOUR_TAGS, signature)?.(body) ?? null;
 }

@@ -2,6 +2,7 @@ import { Problem } from '@/types/problem';
 import type { Block, BlockKind } from '../blocks';
 import { type Box, bodyOf } from '../boxes';
 import { concat, findText, latin1, lengthOf, u32 } from '../bytes';
+import { firstMatch } from '../rules';
 import { bareTiff, isTiff } from '../tiff';
 import { type Item, targetsOf } from './items';
 
@@ -34,7 +35,7 @@ function kindOf(item: Item, primary: Item): BlockKind {
   }
   if (!PICTURE_TYPES.test(item.type)) return item.type === 'iptc' ? 'iptc' : 'unknown';
   if (targetsOf(item, 'thmb').length) return 'thumbnail';
-  return AUXILIARY_KINDS.find(([type]) => type.test(auxiliaryType(item)))?.[1] ?? 'picture';
+  return firstMatch(AUXILIARY_KINDS, auxiliaryType(item)) ?? 'picture';
 }
 
 /** An Exif item starts with the offset of its TIFF header, which some writers get wrong. */

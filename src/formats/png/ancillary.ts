@@ -1,5 +1,6 @@
 import type { Block, BlockKind } from '../blocks';
 import { latin1, untilZero } from '../bytes';
+import { firstMatch } from '../rules';
 import { bareTiff } from '../tiff';
 import { XMP_KEYWORD } from './chunks';
 
@@ -21,9 +22,6 @@ const RAW_PROFILES: [RegExp, BlockKind][] = [
   [/^Raw profile type /i, 'unknown']
 ];
 
-const kindIn = (kinds: [RegExp, BlockKind][], name: string): BlockKind | undefined =>
-  kinds.find(([pattern]) => pattern.test(name))?.[1];
-
 /** The chunks that start with a keyword (PNG, sections 11.3.2.3 and 11.3.3). */
 function keywordBlock(type: string, body: Uint8Array): Block {
   const name = latin1(untilZero(body.subarray(0, LONGEST_KEYWORD)));
@@ -35,8 +33,8 @@ function keywordBlock(type: string, body: Uint8Array): Block {
     // A language and a translated keyword come before the text.
     data = data.subarray(data.indexOf(0, data.indexOf(0, 2) + 1) + 1);
   }
-  if (type === 'iCCP') return { kind: 'profile', name, data, deflated };
-  const dumpKind = kindIn(RAW_PROFILES, name);
+  if (type === 'iCCP') return { kind: 'profile', name: type, label: name, data, deflated };
+  const dumpKind = firstMatch(RAW_PROFILES, name);
   if (dumpKind) return { kind: dumpKind, name, data, deflated, dumped: true };
   return { kind: name === XMP_KEYWORD ? 'xmp' : 'text', name, data, deflated };
 }
@@ -44,5 +42,5 @@ function keywordBlock(type: string, body: Uint8Array): Block {
 export function ancillaryBlock(type: string, body: Uint8Array): Block {
   if (/tEXt|zTXt|iTXt|iCCP/.test(type)) return keywordBlock(type, body);
   if (/e[Xx]If/.test(type)) return { kind: 'exif', name: type, data: bareTiff(body) };
-  return { kind: kindIn(KINDS, type) ?? 'unknown', name: type, data: body };
+  return { kind: firstMatch(KINDS, type) ?? 'unknown', name: type, data: body };
 }

@@ -1,0 +1,69 @@
+import { TAG_NAMES, type TagName } from '@/lang/en/tags';
+import { type Tag, TAG_GROUPS } from '@/types/metadata';
+import { isSamePosition } from './position';
+import type { Fact } from './reading';
+import { tidy } from './text';
+import { BUNDLED, LISTS } from './vocabulary';
+
+/** Rows under one name of ours, and rows under the file's own names. The rest are counted. */
+const MOST_OF_A_NAME = 20;
+const MOST_RARE = 200;
+const MOST_COMPARED = 200;
+
+const DATES: readonly TagName[] = TAG_NAMES.date;
+
+function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item)) ?? [];
+    group.push(item);
+    groups.set(keyOf(item), group);
+  }
+  return groups;
+}
+
+/** EXIF, XMP and IPTC repeat one another, each with a precision of its own. */
+function withoutRepeats(name: TagName, values: string[]): string[] {
+  const distinct = [...new Set(values)];
+  const others = distinct.slice(0, MOST_COMPARED);
+  return distinct.filter((value, i) => {
+    if (name === 'Taken at') return !others.slice(0, i).some(other => isSamePosition(value, other));
+    return (
+      !DATES.includes(name) || !others.some(other => other !== value && other.startsWith(value))
+    );
+  });
+}
+
+/** Cameras write the moment of the shot three times, under three names. */
+function withoutEchoes(facts: Fact[]): Fact[] {
+  const moment = (value: string): string => value.slice(0, 'YYYY-MM-DD hh:mm:ss'.length);
+  const taken = new Set(
+    facts.filter(([name]) => name === 'Taken on').map(([, value]) => moment(value))
+  );
+  return facts.filter(
+    ([name, value]) => !/^(Created|Changed) on$/.test(name) || !taken.has(moment(value))
+  );
+}
+
+/** Each thing once, by group, and the riskiest first. */
+export function arrange(facts: Fact[], rare: Tag[]): Tag[] {
+  const factsByName = groupBy(withoutEchoes(facts), ([name]) => name);
+  const rareRows = [...groupBy(rare, ({ name }) => name).values()].map(tags => ({
+    ...tags[0],
+    value: tidy([...new Set(tags.map(({ value }) => value))].join(', '))
+  }));
+  let unlisted = rareRows.splice(MOST_RARE).length;
+
+  const tags = TAG_GROUPS.flatMap(group => [
+    ...TAG_NAMES[group].flatMap((name): Tag[] => {
+      const values = withoutRepeats(name, factsByName.get(name)?.map(([, value]) => value) ?? []);
+      const isOneRow = values.length && (LISTS.includes(name) || BUNDLED.includes(name));
+      const rows = isOneRow ? [values.join(LISTS.includes(name) ? ', ' : ' · ')] : values;
+      unlisted += rows.splice(MOST_OF_A_NAME).length;
+      return rows.map(value => ({ group, name, value: tidy(value) }));
+    }),
+    ...rareRows.filter(tag => tag.group === group)
+  ]);
+  const name: TagName = 'Tags not listed';
+  return unlisted ? [...tags, { group: 'other', name, value: String(unlisted) }] : tags;
+}

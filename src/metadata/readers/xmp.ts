@@ -1,0 +1,59 @@
+import { Buffer } from 'buffer';
+import type { Block } from '@/formats/blocks';
+import { latin1 } from '@/formats/bytes';
+import { firstMatch } from '@/formats/rules';
+import { readXmp } from '@/formats/xmp';
+import { type Reading, sized, type SizedName, unreadable } from '../reading';
+import { decodeText } from '../text';
+import { metadataOf } from './picture';
+
+const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
+
+/** What phones and editors keep in XMP as Base64. */
+const ATTACHMENTS: [RegExp, SizedName][] = [
+  [/Depth|Confidence/i, 'Depth map'],
+  [/Audio/i, 'Sound recording'],
+  [/Thumbnail/i, 'Embedded thumbnail'],
+  [/MakerNote|shot_log/i, 'Maker’s private notes'],
+  [/Image/i, 'Extra picture']
+];
+const SHORTEST_ATTACHMENT = 200;
+/** An attached picture is decoded as far as its EXIF can reach, and only the first few are. */
+const ATTACHMENT_HEAD = 90_000;
+const MOST_OPENED = 4;
+
+function unescape(text: string): string {
+  return text.replace(
+    /&(?:(amp|lt|gt|quot|apos)|#(x[\da-fA-F]{1,5}|\d{1,6}));/g,
+    (_, name?: string, code?: string) =>
+      name ? ENTITIES[name] : String.fromCodePoint(Number(`0${code}`))
+  );
+}
+
+export function readXmpBlock(block: Block): Reading {
+  const { properties, whole } = readXmp(block.data);
+  const reading: Required<Pick<Reading, 'fields' | 'facts' | 'embedded'>> = {
+    fields: [],
+    facts: [],
+    embedded: []
+  };
+  for (const { path, value } of properties) {
+    const key = path.join('/');
+    const head =
+      value.length > SHORTEST_ATTACHMENT ? latin1(value.subarray(0, SHORTEST_ATTACHMENT)) : '';
+    if (!/^[\w+/&#;\r\n]+$/.test(head)) {
+      reading.fields.push([key, unescape(decodeText(value))]);
+      continue;
+    }
+    const name = firstMatch(ATTACHMENTS, key);
+    const length = Math.floor(value.length * 0.75);
+    reading.facts.push(
+      name ? sized(name, length) : sized('Unknown data', length, path[path.length - 1])
+    );
+    if (head.startsWith('/9j/') && reading.facts.length <= MOST_OPENED) {
+      const base64 = unescape(latin1(value.subarray(0, ATTACHMENT_HEAD)));
+      reading.embedded.push(...metadataOf(Buffer.from(base64, 'base64')));
+    }
+  }
+  return whole ? reading : unreadable(block, reading);
+}

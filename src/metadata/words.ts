@@ -1,0 +1,39 @@
+import type { TagName, TagWords } from '@/lang/en/tags';
+import { tags as french } from '@/lang/fr/tags';
+import { formatBytes } from '@/lang/units';
+import type { Tag } from '@/types/metadata';
+import type { Language } from '@/types/settings';
+import { SIZED } from './reading';
+import { FORMATS } from './vocabulary';
+
+const TRANSLATIONS: Record<Exclude<Language, 'en'>, TagWords> = { fr: french };
+const BYTE_UNITS = ['B', 'kB', 'MB'];
+
+const has = <Key extends string>(words: Record<Key, string>, key: string): key is Key =>
+  Object.prototype.hasOwnProperty.call(words, key);
+
+/** Only what we worded is translated. Whatever else a file says stays as it is. */
+function translateValue(name: TagName, value: string, language: keyof typeof TRANSLATIONS): string {
+  const { choices, decimalMark, west } = TRANSLATIONS[language];
+  if (SIZED.some(sizedName => sizedName === name)) {
+    return value.replace(/([\d.]+)\s([kM]?B)$/, (_, amount: string, unit: string) =>
+      formatBytes(Number(amount) * 1000 ** BYTE_UNITS.indexOf(unit), language)
+    );
+  }
+  const decimals = value.replace(/(\d)\.(?=\d)/g, `$1${decimalMark}`);
+  if (name === 'Taken at' || name === 'Destination') return decimals.replace(/W$/, west);
+  const isOurs = name in FORMATS || name === 'Empty GPS fields' || name === 'Sound in the video';
+  if (!isOurs) return value;
+  return has(choices, value) ? choices[value] : decimals;
+}
+
+/** A tag as the screens show it. A rare tag keeps the name that its file gave it. */
+export function tagWords(
+  { name, value }: Pick<Tag, 'name' | 'value'>,
+  language: Language
+): { name: string; value: string } {
+  if (language === 'en') return { name, value };
+  const { names } = TRANSLATIONS[language];
+  if (!has(names, name)) return { name, value };
+  return { name: names[name], value: translateValue(name, value, language) };
+}
