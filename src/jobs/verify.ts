@@ -16,7 +16,7 @@ import { checkPixels, MAX_BYTES } from './limits';
 import { withPicture, type OpenPicture } from './pixels/picture';
 import { jpegSourceOf, pixelSourceOf } from './pixels/pieces';
 import { createMeter, type Meter } from './progress';
-import { inWorkspace, type Workspace } from './workspace';
+import { inWorkspace, problemOf, type Workspace } from './workspace';
 
 type Finding = Omit<Verdict, 'sha256' | 'width' | 'height'>;
 
@@ -124,7 +124,9 @@ export async function verify(
   intake: Intake,
   run: Run = {}
 ): Promise<Verdict> {
-  const verdict = await judge(services, intake, run);
+  const verdict = await judge(services, intake, run).catch((error: unknown) => {
+    throw problemOf(error, run.signal);
+  });
   if (run.signal?.aborted) throw new Problem('cancelled');
   if (!verdict.record) return verdict;
   try {

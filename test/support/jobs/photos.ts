@@ -1,0 +1,30 @@
+import type { Orientation, OutputFormat, Raster } from '@/types/picture';
+import { photoLike } from '../pictures/generate';
+import { sharpOf } from '../pictures/rasters';
+
+export const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
+
+/** Large enough for a watermark, and for more than one band. */
+export const SCENE = photoLike({ width: 384, height: 288 });
+export const SMALL_SCENE = photoLike({ width: 96, height: 64 });
+
+/** As a camera would save it, with a made-up position. */
+export function cameraFile(
+  raster: Raster,
+  format: OutputFormat = 'jpeg',
+  orientation: Orientation = 1
+) {
+  return sharpOf(raster)
+    .withMetadata({ orientation })
+    .withExif({
+      IFD0: { Make: 'Test Maker', Model: 'Test Camera 1' },
+      IFD3: {
+        GPSLatitudeRef: 'N',
+        GPSLatitude: '12/1 20/1 44/1',
+        GPSLongitudeRef: 'E',
+        GPSLongitude: '7/1 53/1 24/1'
+      }
+    })
+    .toFormat(format, format === 'jpeg' ? { quality: 92 } : {})
+    .toBuffer();
+}
