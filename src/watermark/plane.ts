@@ -82,6 +82,17 @@ export function magnitudeOf(plane: Plane): Plane {
   return { ...plane, values };
 }
 
+/** No value is further from zero than `limit`. */
+export function capped(plane: Plane, limit: number): Plane {
+  const values = plane.values.slice();
+  for (let i = 0, count = values.length; i < count; i++) {
+    const value = values[i];
+    if (value > limit) values[i] = limit;
+    else if (value < -limit) values[i] = -limit;
+  }
+  return { ...plane, values };
+}
+
 export function quantileOf(values: ArrayLike<number>, share: number): number {
   return Float32Array.from(values).sort()[Math.floor((values.length - 1) * share)];
 }

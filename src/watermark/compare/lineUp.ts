@@ -14,7 +14,7 @@ import {
   TURNS,
   wholeOf
 } from '../geometry';
-import { brightnessOf, detailOf, type Plane, readView } from '../plane';
+import { brightnessOf, capped, detailOf, type Plane, readView } from '../plane';
 import type { Reading } from '../read';
 import { tileSideOf } from '../sturdy/tile';
 
@@ -73,10 +73,7 @@ function choicesOf(reading: Reading, copy: Size, stored: Size): Choices {
 async function sketchOf(source: PixelSource, size: Size, breathe: Breathe): Promise<Plane> {
   const raster = await readView(source, wholeOf(source), size);
   await breathe();
-  const detail = detailOf(brightnessOf(raster), 2);
-  const cap = DETAIL_CAP;
-  const values = detail.values.map(value => (value > cap ? cap : value < -cap ? -cap : value));
-  return { ...detail, values };
+  return capped(detailOf(brightnessOf(raster), 2), DETAIL_CAP);
 }
 
 /** `probes` holds x, y and the copy's detail there, in turn. */

@@ -43,10 +43,10 @@ function transformRowPair(fft: FFT, plane: Plane, y: number, columns: Float32Arr
 }
 
 /**
- * The spectrum of a plane that is padded with zeros to powers of two. It has a column for each of
+ * The transform of a plane that is padded with zeros to powers of two. It has a column for each of
  * the first `count` horizontal frequencies, with real and imaginary parts in turn.
  */
-export async function spectrumOf(
+export async function transform(
   plane: Plane,
   padded: Size,
   count: number,

@@ -1,22 +1,30 @@
 import type { Breathe } from '@/types/job';
 import { peakOffset, type Point, reverseOf, type Turn, turned, TURNS } from '../geometry';
 import { createPlane, type Plane } from '../plane';
-import { drawWaves, spectrumOf, times, type Wave } from './fourier';
-import { noiseAt, type Powers } from './period';
+import { GENERATORS, STEPS } from './code';
+import { drawWaves, times, transform, type Wave } from './fourier';
+import { NOISE_POWER, noiseAt, PEAK_CAP, type Spectrum } from './spectrum';
 import { carriers, MAX_CYCLES } from './tile';
 
-/** A point of the picture, counted in tiles, lies in the tile at `turned(point, turn) + shift`. */
+/** A pixel lies at `turned(pixel, turn) / side + shift` in the pattern, counted in tiles. */
 export interface Lock {
+  side: number;
   turn: Turn;
   shift: Point;
   /** How well the pilots agree, in standard deviations. */
   score: number;
-  /** For each carrier, what it was multiplied by when it was written, divided by its noise. */
-  heard: Wave[];
+  /** For each coded bit, how much likelier it is a zero than a one. */
+  evidence: Float32Array;
 }
 
 const FOLDED_SIDE = 128;
 const SHIFTS = 48;
+
+/** A ring's power is measured roughly, so none is taken to be empty. */
+const LEAST_POWER = 0.1;
+
+const powerOf = (waves: Wave[]): number =>
+  waves.reduce((sum, { re, im }) => sum + re * re + im * im, 0);
 
 /** Lays all the tiles on one another: the pattern adds up, and the picture averages out. */
 function fold({ width, height, values }: Plane, side: number): Plane {
@@ -31,16 +39,17 @@ function fold({ width, height, values }: Plane, side: number): Plane {
   return folded;
 }
 
-function peakOf({ values }: Plane): { shift: Point; height: number } {
+function peakOf({ values }: Plane): Point {
   let best = 0;
   for (let i = 1, count = values.length; i < count; i++) if (values[i] > values[best]) best = i;
   const column = best % SHIFTS;
   const row = Math.floor(best / SHIFTS);
   const near = (across: number, down: number): number =>
     values[((row + down + SHIFTS) % SHIFTS) * SHIFTS + ((column + across + SHIFTS) % SHIFTS)];
-  const x = column + 0.5 + peakOffset(near(-1, 0), near(0, 0), near(1, 0));
-  const y = row + 0.5 + peakOffset(near(0, -1), near(0, 0), near(0, 1));
-  return { shift: { x: x / SHIFTS, y: y / SHIFTS }, height: near(0, 0) };
+  return {
+    x: (column + 0.5 + peakOffset(near(-1, 0), near(0, 0), near(1, 0))) / SHIFTS,
+    y: (row + 0.5 + peakOffset(near(0, -1), near(0, 0), near(0, 1))) / SHIFTS
+  };
 }
 
 function unshifted(wave: Wave, shift: Point): Wave {
@@ -48,42 +57,57 @@ function unshifted(wave: Wave, shift: Point): Wave {
   return times(wave, Math.cos(angle), -Math.sin(angle));
 }
 
+/** What each carrier was multiplied by, if the picture has this turn, in units of its noise. */
+type Hear = (carrier: Wave, turn: Turn, gain: number) => Wave;
+
+function listen(columns: Float32Array[], spectrum: Spectrum, side: number): Hear {
+  return (carrier, turn, gain) => {
+    const seen = turned(carrier, reverseOf(turn));
+    // The columns hold one half of the plane; the other half is its conjugate.
+    const sign = Math.sign(seen.x);
+    const held = { x: sign * seen.x, y: sign * seen.y };
+    const at = 2 * ((held.y + FOLDED_SIDE) % FOLDED_SIDE);
+    const re = columns[held.x][at];
+    const im = sign * columns[held.x][at + 1];
+    const scale = gain / Math.max(noiseAt(spectrum, held, side), Math.hypot(re, im) / PEAK_CAP);
+    return times({ x: carrier.x, y: carrier.y, re, im }, scale * carrier.re, -scale * carrier.im);
+  };
+}
+
 /** Finds the turn and the shift at which the pilots agree best, for tiles of a given side. */
 export async function lockOn(
   residual: Plane,
-  powers: Powers,
+  spectrum: Spectrum,
   side: number,
   breathe: Breathe
 ): Promise<Lock> {
   const folded = fold(residual, side);
-  const columns = await spectrumOf(folded, folded, MAX_CYCLES + 1, breathe);
-  const hear = (carrier: Wave, turn: Turn): Wave => {
-    const seen = turned(carrier, reverseOf(turn));
-    // The spectrum holds one half of the plane; the other half is its conjugate.
-    const sign = Math.sign(seen.x);
-    const held = { x: sign * seen.x, y: sign * seen.y };
-    const at = 2 * ((held.y + FOLDED_SIDE) % FOLDED_SIDE);
-    const noise = noiseAt(powers, held, side);
-    const re = columns[held.x][at] / noise;
-    const im = (sign * columns[held.x][at + 1]) / noise;
-    return times({ x: carrier.x, y: carrier.y, re, im }, carrier.re, -carrier.im);
-  };
+  const hear = listen(await transform(folded, folded, MAX_CYCLES + 1, breathe), spectrum, side);
+
+  // Compression and resizing wear the rings down unevenly. What is left shows as power over noise.
+  const gains = GENERATORS.map((_, ring) => {
+    const members = carriers().filter(carrier => carrier.ring === ring);
+    const power = powerOf(members.map(carrier => hear(carrier, TURNS[0], 1))) / members.length;
+    return Math.sqrt(Math.max(LEAST_POWER, power - NOISE_POWER));
+  });
 
   const pilots = carriers().filter(({ bits }) => !bits);
   let best = { turn: TURNS[0], shift: { x: 0, y: 0 }, score: 0 };
   for (const turn of TURNS) {
-    const heard = pilots.map(pilot => hear(pilot, turn));
+    const heard = pilots.map(pilot => hear(pilot, turn, gains[pilot.ring]));
     const conjugates = heard.map(({ x, y, re, im }) => ({ x, y, re, im: -im }));
-    const { shift } = peakOf(await drawWaves(conjugates, SHIFTS, breathe));
+    const shift = peakOf(await drawWaves(conjugates, SHIFTS, breathe));
     const agreement = heard.reduce((sum, wave) => sum + unshifted(wave, shift).re, 0);
-    const variance = pilots.reduce((sum, pilot) => {
-      const seen = turned(pilot, reverseOf(turn));
-      const sign = Math.sign(seen.x);
-      return sum + 0.5 / noiseAt(powers, { x: sign * seen.x, y: sign * seen.y }, side);
-    }, 0);
-    const score = agreement / Math.sqrt(variance);
+    const score = agreement / Math.sqrt(powerOf(heard) / 2);
     if (score > best.score) best = { turn, shift, score };
   }
-  const heard = carriers().map(carrier => unshifted(hear(carrier, best.turn), best.shift));
-  return { ...best, heard };
+
+  const evidence = new Float32Array(STEPS * GENERATORS.length);
+  for (const carrier of carriers()) {
+    if (!carrier.bits) continue;
+    const { re, im } = unshifted(hear(carrier, best.turn, gains[carrier.ring]), best.shift);
+    evidence[carrier.bits[0]] = re;
+    evidence[carrier.bits[1]] = im;
+  }
+  return { ...best, side, evidence };
 }

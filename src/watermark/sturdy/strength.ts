@@ -1,15 +1,32 @@
 import type { Breathe } from '@/types/job';
 import type { Raster } from '@/types/picture';
-import { blur, brightnessOf, createPlane, detailOf, magnitudeOf, type Plane } from '../plane';
+import { clamp } from '../geometry';
+import {
+  blur,
+  brightnessOf,
+  capped,
+  createPlane,
+  detailOf,
+  magnitudeOf,
+  type Plane
+} from '../plane';
 
-// A strength is the pattern's RMS, in levels of 255.
+// A strength is the pattern's RMS, in levels of 255. Readers need none of these numbers.
 
 /** What a clear sky gets. */
-const FLOOR = 0.45;
-const PER_ACTIVITY = 0.6;
+const FLOOR = 0.22;
+
+/** Over the tile's side: a small tile is grain rather than mottling, and JPEG takes more of it. */
+const FLOOR_FOR_GRAIN = 10;
+
+/** At the ends of the range half of the pattern is clipped away, and the eye sees least. */
+const BLACK_BOOST = 2;
+const WHITE_BOOST = 0.7;
+
+const PER_ACTIVITY = 0.4;
 const CEILING = 2.2;
-const CEILING_STEP = 0.02;
-const LOWEST_PSNR = 43;
+const CEILING_STEP = 0.01;
+const LOWEST_PSNR = 42.4;
 
 /** What dithered rounding adds to the mean squared error. */
 const ROUNDING_ERROR = 1 / 6;
@@ -28,23 +45,39 @@ function erodeRowsIntoColumns({ width, height, values }: Plane): Plane {
   return eroded;
 }
 
+/** The least of the 3 × 3 square around each pixel. */
+const erode = (plane: Plane): Plane => erodeRowsIntoColumns(erodeRowsIntoColumns(plane));
+
+function wantedStrength(brightness: Plane, activity: Plane, tileSide: number): Plane {
+  const floors = new Float32Array(256).map((_, level) => {
+    const nearBlack = clamp((20 - level) / 12, 0, 1);
+    const nearWhite = clamp((level - 251) / 3, 0, 1);
+    const boost = 1 + BLACK_BOOST * nearBlack + WHITE_BOOST * nearWhite;
+    return (FLOOR + FLOOR_FOR_GRAIN / tileSide) * boost;
+  });
+  const levels = brightness.values;
+  const values = activity.values.slice();
+  for (let i = 0, count = values.length; i < count; i++) {
+    values[i] = floors[levels[i] | 0] + PER_ACTIVITY * values[i];
+  }
+  return { ...activity, values };
+}
+
 /**
  * A picture that is busy all over gets a lower ceiling, not a weaker mark everywhere: its busiest
  * parts drown the pattern most, so they are where strength buys least.
  */
 function ceilingFor({ values }: Plane): number {
-  const top = Math.round((CEILING - FLOOR) / CEILING_STEP);
+  const top = Math.round(CEILING / CEILING_STEP);
   const counts = new Uint32Array(top + 1);
-  const perActivity = PER_ACTIVITY / CEILING_STEP;
   for (let i = 0, count = values.length; i < count; i++) {
-    const steps = values[i] * perActivity + 0.5;
+    const steps = values[i] / CEILING_STEP + 0.5;
     counts[steps < top ? steps | 0 : top]++;
   }
-  const allowed = 255 ** 2 / 10 ** (LOWEST_PSNR / 10) - ROUNDING_ERROR;
-  let budget = allowed * values.length;
   let left = values.length;
+  let budget = left * (255 ** 2 / 10 ** (LOWEST_PSNR / 10) - ROUNDING_ERROR);
   for (let step = 0; step <= top; step++) {
-    const error = (FLOOR + step * CEILING_STEP) ** 2;
+    const error = (step * CEILING_STEP) ** 2;
     if (error * left > budget) return Math.sqrt(budget / left);
     budget -= error * counts[step];
     left -= counts[step];
@@ -52,24 +85,18 @@ function ceilingFor({ values }: Plane): number {
   return CEILING;
 }
 
-function toStrength(activity: Plane, ceiling: number): Plane {
-  const values = activity.values.slice();
-  for (let i = 0, count = values.length; i < count; i++) {
-    const wanted = FLOOR + PER_ACTIVITY * values[i];
-    values[i] = wanted < ceiling ? wanted : ceiling;
-  }
-  return { ...activity, values };
-}
-
-/** How much pattern each part of a picture hides. */
-export async function strengthOf(overview: Raster, breathe: Breathe): Promise<Plane> {
-  const detail = magnitudeOf(detailOf(brightnessOf(overview), 1));
+/** How much pattern each part of a picture hides. `overview` is a reduced copy of it. */
+export async function strengthOf(
+  overview: Raster,
+  tileSide: number,
+  breathe: Breathe
+): Promise<Plane> {
+  const brightness = brightnessOf(overview);
+  const detail = blur(magnitudeOf(detailOf(brightness, 1)), 1);
   await breathe();
   // Texture hides a pattern and a lone edge does not: erosion keeps it out of the sky by a roof.
-  const texture = erodeRowsIntoColumns(
-    erodeRowsIntoColumns(erodeRowsIntoColumns(erodeRowsIntoColumns(blur(detail, 1))))
-  );
+  const texture = erode(erode(detail));
   await breathe();
-  const activity = blur(texture, 1);
-  return toStrength(activity, ceilingFor(activity));
+  const wanted = wantedStrength(brightness, blur(texture, 1), tileSide);
+  return capped(wanted, ceilingFor(wanted));
 }

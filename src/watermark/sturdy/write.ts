@@ -24,7 +24,7 @@ export async function planSturdyMark(
   payload: string,
   breathe: Breathe
 ): Promise<SturdyPlan> {
-  const strength = await strengthOf(overview, breathe);
+  const strength = await strengthOf(overview, tileSideOf({ width, height }), breathe);
   await breathe();
   const tile = await drawWaves(wavesOf(payload), tileSideOf({ width, height }), breathe);
   const dither = new Float32Array(width + DITHER_PERIOD).map(

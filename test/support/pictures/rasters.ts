@@ -15,7 +15,8 @@ export async function rasterOf(image: ReturnType<typeof sharp>): Promise<Raster>
 }
 
 /** An image file's upright pixels. */
-export const decode = (file: Uint8Array | string) => rasterOf(sharp(file).autoOrient());
+export const decode = (file: Uint8Array | string) =>
+  rasterOf(sharp(file, { failOn: 'none' }).autoOrient());
 
 export const toPng = (raster: Raster) => sharpOf(raster).png({ compressionLevel: 1 }).toBuffer();
 
