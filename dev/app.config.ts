@@ -6,5 +6,5 @@ export default {
   slug: 'stillseal',
   version,
   platforms: ['web'],
-  web: { output: 'single', lang: 'en', favicon: '../assets/logo.png' }
+  web: { output: 'single', lang: 'en' }
 } satisfies ExpoConfig;

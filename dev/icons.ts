@@ -1,5 +1,6 @@
-// Draws the app's icons into assets/. Run it with `npx tsx dev/icons.ts`.
+// Draws the app's icons. Run it with `npx tsx dev/icons.ts`.
 
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { ROOT } from './expoCli';
@@ -42,7 +43,7 @@ const ICONS: Record<string, Icon> = {
   'logo.png': { pixels: 192, share: 0.72, corner: 0.225 }
 };
 
-async function draw([name, { pixels, share, corner }]: [string, Icon]): Promise<void> {
+function draw({ pixels, share, corner }: Icon): Promise<Buffer> {
   const side = 200 / share;
   const square = `x="${-side / 2}" y="${-side / 2}" width="${side}" height="${side}"`;
   const ground =
@@ -52,7 +53,16 @@ async function draw([name, { pixels, share, corner }]: [string, Icon]): Promise<
   const image = sharp(Buffer.from(svg));
   // The App Store refuses an icon that has an alpha channel.
   if (corner === 0) image.flatten({ background: BLUE });
-  await image.png({ compressionLevel: 9 }).toFile(join(ROOT, 'assets', name));
+  return image.png({ compressionLevel: 9 }).toBuffer();
 }
 
-void Promise.all(Object.entries(ICONS).map(draw));
+async function generate(): Promise<void> {
+  for (const [name, icon] of Object.entries(ICONS)) {
+    await writeFile(join(ROOT, 'assets', name), await draw(icon));
+  }
+  const favicon = await draw({ ...ICONS['logo.png'], pixels: 32, share: 0.86 });
+  const address = `data:image/png;base64,${favicon.toString('base64')}`;
+  await writeFile(join(__dirname, 'browser/favicon.json'), `${JSON.stringify(address)}\n`);
+}
+
+void generate();

@@ -1,3 +1,4 @@
+import './browser/page';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -8,14 +9,12 @@ import { hasher, random } from '@/platform/crypto';
 import { createShell } from '@/platform/shell';
 import type { Services } from '@/types/services';
 import { codec } from './browser/codec';
-import { applyAddressSwitches, device, openDeviceSettings } from './browser/device';
+import { device, openDeviceSettings } from './browser/device';
 import { saver, sharer } from './browser/downloads';
 import { files } from './browser/files';
 import { becomeOnlyTab } from './browser/onlyTab';
 import { createBrowserPicker, createDropInbox } from './browser/picks';
 import { printer } from './browser/printer';
-
-applyAddressSwitches();
 
 const services: Services = {
   files,
