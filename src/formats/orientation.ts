@@ -1,4 +1,4 @@
-import type { Orientation, Size } from '@/types/picture';
+import type { Orientation } from '@/types/picture';
 import type { Block } from './blocks';
 import { integerOf, readTiff } from './tiff';
 
@@ -13,10 +13,6 @@ export function compose(first: Orientation, second: Orientation): Orientation {
   const b = BY_STEPS.indexOf(second);
   const quarters = (b & 4 ? b - a : b + a) & 3;
   return BY_STEPS[((a ^ b) & 4) | quarters];
-}
-
-export function turnSize({ width, height }: Size, turn: Orientation): Size {
-  return turn >= 5 ? { width: height, height: width } : { width, height };
 }
 
 /** Decoders go by the first EXIF block, and do not look inside PNG's text chunks. */

@@ -17,8 +17,12 @@ export function decodeText(bytes: Uint8Array): string {
 
 export const decodeField = (bytes: Uint8Array): string => decodeText(untilZero(bytes));
 
-export function decodeUtf16(bytes: Uint8Array, littleEndian: boolean): string {
-  const units = bufferOf(concat([bytes.subarray(0, Math.min(bytes.length & ~1, LONGEST_TEXT))]));
+export function decodeUtf16(
+  bytes: Uint8Array,
+  littleEndian: boolean,
+  limit = LONGEST_TEXT
+): string {
+  const units = bufferOf(concat([bytes.subarray(0, Math.min(bytes.length & ~1, limit))]));
   return (littleEndian ? units : units.swap16()).toString('utf16le');
 }
 

@@ -1,9 +1,9 @@
-import type { Orientation, Size } from '@/types/picture';
+import { type Orientation, type Size, turnedSize } from '@/types/picture';
 import { Problem } from '@/types/problem';
 import type { Block, ColourChunks, Contents } from '../blocks';
 import { bodyOf, boxesIn, readBoxes } from '../boxes';
 import { fourCc, u16, u32 } from '../bytes';
-import { compose, exifOrientation, turnSize } from '../orientation';
+import { compose, exifOrientation } from '../orientation';
 import { boxBlocks, isAlphaOf, itemBlocks, orphanBlocks } from './extras';
 import { type Item, readItems, targetsOf } from './items';
 
@@ -29,7 +29,7 @@ function geometryOf({ properties }: Item): { size: Size; turn?: Orientation } {
       };
     } else if (type === 'irot' || type === 'imir') {
       const step = type === 'irot' ? ROTATIONS[body[0] & 3] : MIRRORS[body[0] & 1];
-      size = turnSize(size, step);
+      size = turnedSize(size, step);
       turn = compose(turn ?? 1, step);
     }
   }
@@ -97,7 +97,7 @@ export function readHeic(bytes: Uint8Array): Heic {
   const { size, turn } = geometryOf(primary);
   const exifOnlyTurn = turn ? 1 : exifOrientation(blocks);
   return {
-    ...turnSize(size, exifOnlyTurn),
+    ...turnedSize(size, exifOnlyTurn),
     format: 'heic',
     orientation: turn ?? exifOnlyTurn,
     exifOnlyTurn,

@@ -1,7 +1,8 @@
 import type { Breathe } from '@/types/job';
+import { turnedSize } from '@/types/picture';
 import { Problem } from '@/types/problem';
 import type { Contents } from '../blocks';
-import { exifOrientation, turnSize } from '../orientation';
+import { exifOrientation } from '../orientation';
 import type { Frame } from './coding';
 import { measureScans } from './measure';
 import { type JpegWalk, walkJpeg } from './walk';
@@ -18,7 +19,7 @@ export function readJpeg(bytes: Uint8Array): Jpeg {
   const orientation = exifOrientation(walk.blocks);
   return {
     ...walk,
-    ...turnSize(frame, orientation),
+    ...turnedSize(frame, orientation),
     format: 'jpeg',
     frame,
     orientation,

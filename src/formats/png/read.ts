@@ -1,8 +1,9 @@
+import { turnedSize } from '@/types/picture';
 import { Problem } from '@/types/problem';
 import type { Block, ColourChunks, Contents } from '../blocks';
 import { fourCc, u32 } from '../bytes';
 import { LIMITS } from '../limits';
-import { exifOrientation, turnSize } from '../orientation';
+import { exifOrientation } from '../orientation';
 import { ancillaryBlock } from './ancillary';
 import { COLOUR_TYPE, PNG_SIGNATURE } from './chunks';
 
@@ -94,7 +95,7 @@ export function readPng(bytes: Uint8Array): Png {
 
   const orientation = exifOrientation(blocks);
   return {
-    ...turnSize(size, orientation),
+    ...turnedSize(size, orientation),
     format: 'png',
     orientation,
     exifOnlyTurn: orientation,

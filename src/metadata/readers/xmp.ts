@@ -1,10 +1,11 @@
 import { Buffer } from 'buffer';
 import type { Block } from '@/formats/blocks';
 import { latin1 } from '@/formats/bytes';
+import { LIMITS } from '@/formats/limits';
 import { firstMatch } from '@/formats/rules';
 import { readXmp } from '@/formats/xmp';
 import { type Reading, sized, type SizedName, unreadable } from '../reading';
-import { decodeText } from '../text';
+import { decodeText, decodeUtf16 } from '../text';
 import { metadataOf } from './picture';
 
 const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
@@ -30,8 +31,15 @@ function unescape(text: string): string {
   );
 }
 
+/** A few writers use UTF-16, which shows in a zero beside the first `<`. */
+function inUtf8(packet: Uint8Array): Uint8Array {
+  const zero = packet.subarray(0, 4).indexOf(0);
+  if (zero < 0 || packet[zero + 2] !== 0) return packet;
+  return new TextEncoder().encode(decodeUtf16(packet, zero % 2 === 1, LIMITS.searchedBytes));
+}
+
 export function readXmpBlock(block: Block): Reading {
-  const { properties, whole } = readXmp(block.data);
+  const { properties, whole } = readXmp(inUtf8(block.data));
   const reading: Required<Pick<Reading, 'fields' | 'facts' | 'embedded'>> = {
     fields: [],
     facts: [],
