@@ -1,4 +1,6 @@
 import type { Orientation, OutputFormat, Raster } from '@/types/picture';
+import { join, u32 } from '../containers/bytes';
+import { chunk, plainPng } from '../containers/png';
 import { photoLike } from '../pictures/generate';
 import { sharpOf } from '../pictures/rasters';
 
@@ -27,4 +29,11 @@ export function cameraFile(
     })
     .toFormat(format, format === 'jpeg' ? { quality: 92 } : {})
     .toBuffer();
+}
+
+/** A tiny file whose header states this size. */
+export function pngClaiming(width: number, height: number) {
+  const png = plainPng();
+  const header = chunk('IHDR', u32(width), u32(height), png.subarray(24, 29));
+  return join(png.subarray(0, 8), header, png.subarray(8 + header.length));
 }

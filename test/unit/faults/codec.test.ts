@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { IMAGES, THUMBS } from '@/archive/layout';
-import { isWhole, studioWithEncoder } from '../../support/jobs/codecs';
+import { studioWithEncoder } from '../../support/jobs/codecs';
 import { cameraFile, SCENE } from '../../support/jobs/photos';
 import { createStudio, type Studio } from '../../support/jobs/studio';
 import { toPng } from '../../support/pictures/rasters';
