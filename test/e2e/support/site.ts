@@ -41,7 +41,7 @@ export async function serveApp(): Promise<Site> {
   const folder = await mkdtemp(join(tmpdir(), 'stillseal-web-'));
   const removeFolder = () => rm(folder, { recursive: true, force: true });
   try {
-    await runExpo(['export', 'dev', '--platform', 'web', '--output-dir', folder]);
+    await runExpo(['export', '--platform', 'web', '--output-dir', folder, 'dev']);
   } catch (error) {
     await removeFolder();
     throw error;
