@@ -88,9 +88,8 @@ export class RecordIndex {
 
   /** Never fails: a page that is missing or cut short is rebuilt at the next launch. */
   async save(): Promise<void> {
-    const pages = [...this.unsavedPages];
+    for (const page of this.unsavedPages) await this.writePage(page).catch(() => undefined);
     this.unsavedPages.clear();
-    await Promise.allSettled(pages.map(page => this.writePage(page)));
   }
 
   private async rebuild(ids: string[]): Promise<void> {

@@ -6,7 +6,7 @@ import type { ReportOptions } from '@/types/options';
 import { Problem, toProblem } from '@/types/problem';
 import type { FinishedRecord, ImageRecord, ReportExport } from '@/types/record';
 import type { Files, Services } from '@/types/services';
-import { removeQuietly } from './disk';
+import { failAs, removeQuietly } from './disk';
 import { inTurn } from './pace';
 
 export async function deviceCodeOf(
@@ -54,13 +54,16 @@ async function writeReport(
 
   const path = `${outboxOf(id)}/stillseal-report-${random.hex(8)}.${format}`;
   try {
-    if (format === 'json') await files.write(path, reportJson(report));
-    else await printer.print(reportPage(report, await thumbnailOf(files, record)), path);
+    if (format === 'pdf') {
+      await printer.print(reportPage(report, await thumbnailOf(files, record)), path);
+    } else {
+      await files.write(path, reportJson(report)).catch(failAs('not-enough-storage'));
+    }
     await archive.update(id, current => ({ ...current, exports: [...current.exports, exported] }));
     return path;
   } catch (error) {
     await removeQuietly(files, [path]);
-    throw toProblem(error, 'not-enough-storage');
+    throw toProblem(error);
   }
 }
 

@@ -49,6 +49,7 @@ async function sweepAfterJobs({ files, archive }: Stores, keep: Intake[]): Promi
   await removeAllBut(files, WORK, waiting);
 }
 
+/** Nobody knows how far such a job got, only that its file was never finished. */
 async function failInterrupted({ archive, random }: Stores): Promise<void> {
   const { records } = await archive.list();
   for (const { id } of records.filter(record => record.status === 'processing')) {
@@ -56,7 +57,7 @@ async function failInterrupted({ archive, random }: Stores): Promise<void> {
       const step: ProcessingStep = {
         id: random.uuid(),
         recordId: id,
-        step: entry.steps.length === 0 ? 'decode' : 'encode',
+        step: 'encode',
         at: new Date().toISOString(),
         ok: false,
         detail: 'interrupted' satisfies ProblemCode
@@ -75,8 +76,9 @@ export function deleteRecord(
   id: string
 ): Promise<void> {
   return inTurn(async () => {
-    await files.sweepCaches();
     await archive.delete(id);
+    // The record is gone either way, and the next launch sweeps again.
+    await files.sweepCaches().catch(() => undefined);
   });
 }
 

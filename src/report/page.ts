@@ -2,12 +2,12 @@ import { Buffer } from 'buffer';
 import type { CheckKind } from '@/lang/en/report';
 import { formatBytes, formatSize } from '@/lang/units';
 import type { OutputFormat } from '@/types/picture';
-import { PROBLEM_CODES } from '@/types/problem';
+import { isProblemCode } from '@/types/problem';
 import { markup, type Content, type Markup } from './markup';
 import type { Report } from './model';
 import { aside, code, field, fieldRow, log, panel, section, typed } from './parts';
 import { STYLES } from './styles';
-import { formatMoment, WORDS, type Words } from './words';
+import { WORDS, type Words } from './words';
 
 export interface Thumbnail {
   bytes: Uint8Array;
@@ -39,12 +39,13 @@ export function reportPage(report: Report, thumbnail: Thumbnail | null): string 
     section(sections.image, imageFields(report, words)),
     section(sections.watermark, watermarkFields(report, words)),
     output && section(sections.metadata, metadataFields(report, words)),
+    // Before the logs, so that the first page can stand alone.
+    panel(sections.about, [markup`<p>${report.disclaimer}</p>`, aside(words.madeOffline)], 'plain'),
     section(sections.steps, stepLog(report, words)),
     section(sections.checks, history(report, words), {
       long: report.verifications.length > SHORT_HISTORY
     }),
-    deviceCode && panel(sections.deviceCode, [code(deviceCode), aside(words.deviceCodeMeaning)]),
-    panel(sections.about, [markup`<p>${report.disclaimer}</p>`, aside(words.madeOffline)], 'plain')
+    deviceCode && panel(sections.deviceCode, [code(deviceCode), aside(words.deviceCodeMeaning)])
   ];
   return markup`<!DOCTYPE html>
 <html lang="${report.language}">
@@ -63,7 +64,7 @@ function masthead({ exportedAt }: Report, words: Words): Markup {
   return markup`
 <table class="masthead"><tr>
 <td><div class="brand">Stillseal</div><h1>${words.title}</h1></td>
-<td>${field(words.labels.exported, formatMoment(exportedAt, words))}</td>
+<td>${field(words.labels.exported, words.moment(exportedAt))}</td>
 </tr></table>`;
 }
 
@@ -84,7 +85,7 @@ function hero(report: Report, words: Words, thumbnail: Thumbnail | null): Markup
     watermark && badge(badges.watermarked),
     metadata.cleaned && badge(badges.cleaned),
     field(labels.owner, record.ownerText && typed(record.ownerText, 'owner')),
-    field(labels.processed, formatMoment(record.createdAt, words)),
+    field(labels.processed, words.moment(record.createdAt)),
     field(labels.record, code(record.id))
   ];
   return markup`
@@ -133,10 +134,10 @@ function metadataFields({ metadata: { removed, inspection } }: Report, words: Wo
 
 function stepLog({ steps }: Report, words: Words): Markup {
   const rows = steps.map(({ at, step, ok, detail }) => {
-    const problem = PROBLEM_CODES.find(known => known === detail);
+    const said = isProblemCode(detail) ? words.problems[detail].title : detail;
     const result = markup`<span class="${ok ? 'good' : 'bad'}">${ok ? words.done : words.failed}</span>
-<span class="aside">${problem ? words.problems[problem].title : detail}</span>`;
-    return [formatMoment(at, words), words.steps[step], result];
+<span class="aside detail">${said}</span>`;
+    return [words.moment(at), words.steps[step], result];
   });
   return log([words.labels.when, words.labels.step, words.labels.result], rows);
 }
@@ -144,7 +145,7 @@ function stepLog({ steps }: Report, words: Words): Markup {
 function history({ verifications }: Report, words: Words): Markup {
   if (verifications.length === 0) return markup`<p>${words.noChecks}</p>`;
   const rows = verifications.map(({ at, result, checkedSha256 }) => [
-    formatMoment(at, words),
+    words.moment(at),
     [
       markup`<span class="${TONES[result]}">${words.checks[result]}</span> `,
       checkedSha256 && code(checkedSha256)

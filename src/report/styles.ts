@@ -9,7 +9,7 @@ const RULE = '#DDE3EA';
 const SANS = `-apple-system, Roboto, 'Segoe UI', Inter, 'Helvetica Neue', Arial, sans-serif`;
 const MONO = `ui-monospace, Menlo, 'Roboto Mono', Consolas, 'Liberation Mono', monospace`;
 
-/** Blocks and tables only: WebKit and Android's WebView cut flex and grid boxes mid-line. */
+/** Blocks and tables only, which WebKit and Android's WebView both know how to paginate. */
 export const STYLES: Markup = {
   html: `
 @page {
@@ -45,7 +45,7 @@ section > h2 { padding-bottom: 4pt; border-bottom: 0.75pt solid ${RULE}; }
 .hero td + td { padding-left: 20pt; }
 .hero .label { margin-top: 7pt; }
 .photo { width: 50%; height: 110pt; padding: 8pt; text-align: center; background: #F3F5F8; }
-.photo img { display: block; margin: auto; max-width: 100%; max-height: 170pt; }
+.photo img { display: block; margin: auto; max-width: 100%; max-height: 205pt; }
 .owner { font-size: 15pt; line-height: 1.3; font-weight: 700; }
 .badge {
   display: inline-block;
@@ -62,6 +62,7 @@ section > h2 { padding-bottom: 4pt; border-bottom: 0.75pt solid ${RULE}; }
 .panel { padding: 10pt 13pt; border-radius: 7pt; background: ${TINT}; }
 .panel .code { display: block; margin: 3pt 0; font-size: 11.5pt; font-weight: 700; }
 .panel.plain { border: 0.75pt solid ${RULE}; background: none; }
+.panel.plain .aside { margin-top: 3pt; }
 .panel.plain h2 { margin-bottom: 2pt; font-size: 9.5pt; color: ${INK}; }
 
 .fields td { padding: 7pt 10pt 0 0; }
@@ -69,14 +70,19 @@ section > h2 { padding-bottom: 4pt; border-bottom: 0.75pt solid ${RULE}; }
 .value { font-weight: 600; }
 section > p { margin-top: 6pt; }
 .code { font: 9pt/1.5 ${MONO}; word-break: break-all; }
-.typed { white-space: pre-wrap; unicode-bidi: plaintext; text-align: left; }
-.typed { font-variant-ligatures: normal; }
+.typed {
+  white-space: pre-wrap;
+  unicode-bidi: plaintext;
+  text-align: left;
+  font-variant-ligatures: normal;
+}
 .note { font-weight: 400; }
 
 .log th { padding: 6pt 8pt 3pt 0; }
 .log th:first-child { width: 35%; }
 .log td { padding: 4pt 8pt 4pt 0; font-size: 9pt; border-top: 0.5pt solid ${RULE}; }
 .log .code { display: block; font-size: 7.5pt; color: ${GREY}; }
+.detail { margin-left: 4pt; }
 .good, .warn, .bad { font-weight: 600; }
 .good { color: #047857; }
 .warn { color: #A14A07; }

@@ -17,7 +17,7 @@ const stepSchema = z.object({
   newPictures: z.array(z.string())
 });
 
-export type ImportStep = z.infer<typeof stepSchema>;
+type ImportStep = z.infer<typeof stepSchema>;
 
 type Stores = Pick<JobServices, 'files' | 'archive'>;
 

@@ -54,7 +54,7 @@ export const report = {
     payload: 'Payload',
     removed: 'Items removed',
     kept: 'Still in the file',
-    location: 'Location in the file',
+    location: 'Location data',
     when: 'Date and time',
     step: 'Step',
     result: 'Result',
@@ -79,10 +79,6 @@ export const report = {
     unreadable: 'Could not be checked',
     none: 'None'
   } satisfies Record<LocationState, string>,
-  months:
-    'January February March April May June July August September October November December'.split(
-      ' '
-    ),
   pixels: 'pixels',
   none: 'None',
   pictureOnly: 'The picture only',

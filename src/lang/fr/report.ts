@@ -51,7 +51,7 @@ export const report: ReportWords = {
     payload: 'Contenu',
     removed: 'Éléments retirés',
     kept: 'Reste dans le fichier',
-    location: 'Lieu dans le fichier',
+    location: 'Données de localisation',
     when: 'Date et heure',
     step: 'Étape',
     result: 'Résultat',
@@ -66,15 +66,11 @@ export const report: ReportWords = {
   },
   kept: { colour: 'Définition des couleurs', exif: 'EXIF', xmp: 'XMP', iptc: 'IPTC' },
   location: {
-    found: 'Présent',
+    found: 'Présentes',
     blank: 'Champs GPS vides',
     unreadable: 'Vérification impossible',
-    none: 'Aucun'
+    none: 'Aucune'
   },
-  months:
-    'janvier février mars avril mai juin juillet août septembre octobre novembre décembre'.split(
-      ' '
-    ),
   pixels: 'pixels',
   none: 'Aucun',
   pictureOnly: 'L’image seule',

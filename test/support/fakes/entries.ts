@@ -49,8 +49,8 @@ export function sampleEntry(n: number, fields: Partial<FinishedRecord> = {}): Fi
       ...fields
     },
     removedTags: [
-      { id: 't1', recordId: id, group: 'location', name: 'Position', value: '12.3456° N, 7.89° E' },
-      { id: 't2', recordId: id, group: 'camera', name: 'Camera', value: 'Test Camera 1' }
+      { id: 't1', recordId: id, group: 'location', name: 'Taken at', value: '12.3456° N, 7.89° E' },
+      { id: 't2', recordId: id, group: 'camera', name: 'Camera model', value: 'Test Camera 1' }
     ],
     steps: STEP_NAMES.map(step => ({ id: step, recordId: id, step, at: minute(n), ok: true })),
     verifications: [],
