@@ -1,10 +1,10 @@
 import type { Breathe } from '@/types/job';
 import type { PixelSource, Rect, Size } from '@/types/picture';
 import type { Changes, Edit } from '@/types/watermark';
-import { outline, SUSPECT } from './compare/areas';
-import { CELL, errorOf, surpriseOf } from './compare/cells';
-import { lineUp, type Placement, toCopy, toStored } from './compare/lineUp';
-import { matchTone } from './compare/tone';
+import { outline } from './compare/areas';
+import { CELL, compareCells } from './compare/cells';
+import { coloursOf } from './compare/colours';
+import { lineUp, type Pair, type Placement, toCopy, toStored } from './compare/lineUp';
 import {
   areaOf,
   mapRect,
@@ -12,105 +12,79 @@ import {
   overlapOf,
   scaled,
   scaleToFit,
-  type Turn,
-  turned,
   TURNS,
-  wholeOf
+  wholeOf,
+  widened
 } from './geometry';
-import { blur, createPlane, mixOf, type Plane, quantileOf, readView } from './plane';
 import { type Reading, readSturdyMark } from './read';
 
-const COMPARED_PIXELS = 80_000;
-const MOST_CHANGED = 0.6;
-const TONED_ERROR = 6;
+const COMPARED_PIXELS = 70_000;
+const FEWEST_PIXELS = 400;
 
-function turnedBack(plane: Plane, turn: Turn): Plane {
-  const { width, height, values } = plane;
-  const result = createPlane(turn.swap ? { width: height, height: width } : plane);
-  const [across, down] = [
-    { x: 1, y: 0 },
-    { x: 0, y: 1 }
-  ]
-    .map(step => turned(step, turn))
-    .map(({ x, y }) => y * plane.width + x);
-  const start = (turn.signX < 0 ? width - 1 : 0) + (turn.signY < 0 ? (height - 1) * width : 0);
-  const out = result.values;
-  for (let y = 0, at = 0; y < result.height; y++) {
-    for (let from = start + y * down, end = at + result.width; at < end; at++, from += across)
-      out[at] = values[from];
-  }
-  return result;
-}
-
-async function coloursOf(
-  source: PixelSource,
-  window: Rect,
-  size: Size,
-  turn: Turn,
-  breathe: Breathe
-): Promise<Plane[]> {
-  const raster = await readView(
-    source,
-    window,
-    turn.swap ? { width: size.height, height: size.width } : size
-  );
-  const planes: Plane[] = [];
-  for (const [red, green, blue] of [
-    [1, 0, 0],
-    [0, 1, 0],
-    [0, 0, 1]
-  ]) {
-    await breathe();
-    planes.push(blur(turnedBack(mixOf(raster, red, green, blue), turn), 1));
-  }
-  return planes;
-}
+/** Sizes and scales that differ by less than this share count as the same. */
+const TOLERANCE = 0.008;
 
 const isSmaller = (part: Size, whole: Size): boolean =>
-  part.width < 0.99 * whole.width || part.height < 0.99 * whole.height;
+  part.width < (1 - TOLERANCE) * whole.width || part.height < (1 - TOLERANCE) * whole.height;
 
-async function compare(
-  stored: PixelSource,
-  copy: PixelSource,
-  placement: Placement,
-  storedSize: Size,
-  reading: Reading,
-  breathe: Breathe
-): Promise<Changes> {
+/** The part that both pictures show, in the copy's pixels. */
+function sharedPart({ copy, storedSize }: Pair, placement: Placement): Rect {
+  const picture = mapRect(wholeOf(storedSize), point => toCopy(point, placement));
+  return overlapOf(picture, wholeOf(copy));
+}
+
+/** The same window in each source. It leaves out the rim, which a frame bleeds into. */
+function windowsOf({ stored, storedSize }: Pair, placement: Placement, shared: Rect): [Rect, Rect] {
+  const rim = Math.ceil(1.5 / scaleToFit(shared, COMPARED_PIXELS));
+  const [across, down] = [stored.width / storedSize.width, stored.height / storedSize.height];
+  const inStored = mapRect(widened(shared, -rim), point => {
+    const { x, y } = toStored(point, placement);
+    return { x: x * across, y: y * down };
+  });
+  const window = overlapOf(inStored, wholeOf(stored));
+  // There and back, so that the corners are rounded in whichever has the larger pixels.
+  const inCopy = mapRect(window, ({ x, y }) => toCopy({ x: x / across, y: y / down }, placement));
+  return [window, overlapOf(inCopy, shared)];
+}
+
+async function changesBy(reading: Reading, pair: Pair, breathe: Breathe): Promise<Changes> {
+  const placement = await lineUp(pair, reading, breathe);
+  if (!placement) return { linedUp: false };
   const { turn, scale } = placement;
-  const inCopy = overlapOf(
-    mapRect(wholeOf(storedSize), point => toCopy(point, placement)),
-    wholeOf(copy)
+  const shared = sharedPart(pair, placement);
+  const [inStored, inCopy] = windowsOf(pair, placement, shared);
+  // At most half the width and height, which is all that JPEG keeps of colour.
+  const pixels = Math.min(COMPARED_PIXELS, areaOf(inStored) / 4, areaOf(inCopy) / 4);
+  if (pixels < FEWEST_PIXELS) return { linedUp: false };
+
+  const size = scaled(scaled(inCopy, scaleToFit(inCopy, pixels) / CELL), CELL);
+  const { surprise, isToned, isSamePicture } = await compareCells(
+    await coloursOf(pair.stored, { window: inStored, size, turn }, breathe),
+    await coloursOf(pair.copy, { window: inCopy, size, turn: TURNS[0] }, breathe),
+    breathe
   );
-  const inStored = overlapOf(
-    mapRect(inCopy, point => toStored(point, placement)),
-    wholeOf(storedSize)
-  );
-  const inSource = outOfView(inStored, storedSize, wholeOf(stored));
-  if (areaOf(inSource) === 0) return { linedUp: false };
-  const cells = scaled(
-    inCopy,
-    scaleToFit(inCopy, Math.min(COMPARED_PIXELS, areaOf(inSource))) / CELL
-  );
-  const size = scaled(cells, CELL);
-  const before = await coloursOf(stored, inSource, size, turn, breathe);
-  const after = await coloursOf(copy, inCopy, size, TURNS[0], breathe);
-  const toned = await matchTone(before, after, breathe);
-  const surprise = await surpriseOf(toned, after, breathe);
-  if (quantileOf(surprise.values, 1 - MOST_CHANGED) >= SUSPECT) return { linedUp: false };
-  const areas = outline(surprise).map(box => outOfView(box, cells, inCopy));
-  const mirrored = turn.swap === (turn.signX === turn.signY);
-  const found: Record<Edit, boolean> = {
-    resized: Math.abs(scale - 1) > 0.01,
-    cropped: isSmaller(inStored, storedSize),
-    framed: isSmaller(inCopy, copy),
+  if (!isSamePicture) return { linedUp: false };
+  await breathe();
+
+  const happened: Record<Edit, boolean> = {
+    resized: Math.abs(scale - 1) > TOLERANCE,
+    cropped: isSmaller(
+      mapRect(shared, point => toStored(point, placement)),
+      pair.storedSize
+    ),
+    framed: isSmaller(shared, pair.copy),
     turned: turn.swap || (turn.signX < 0 && turn.signY < 0),
-    mirrored,
-    toned: quantileOf(errorOf(before, toned).values, 0.75) > TONED_ERROR,
+    mirrored: turn.swap === (turn.signX === turn.signY),
+    toned: isToned,
     resaved: reading.layer === 'sturdy'
   };
-  const edits = (Object.keys(found) as Edit[]).filter(edit => found[edit]);
-  return { linedUp: true, edits: edits.length > 0 ? edits : ['resaved'], areas };
+  const edits = (Object.keys(happened) as Edit[]).filter(edit => happened[edit]);
+  return {
+    linedUp: true,
+    // The file is not the record's own, so at the least it has been saved again.
+    edits: edits.length > 0 ? edits : ['resaved'],
+    areas: outline(surprise).map(box => outOfView(box, surprise, shared))
+  };
 }
 
 /** `stored` may be a reduced preview of the protected picture, whose real size is `storedSize`. */
@@ -121,13 +95,10 @@ export async function findChanges(
   storedSize: Size,
   breathe: Breathe
 ): Promise<Changes> {
-  const placement = await lineUp(stored, copy, reading, storedSize, breathe);
-  const changes: Changes = placement
-    ? await compare(stored, copy, placement, storedSize, reading, breathe)
-    : { linedUp: false };
+  const pair = { stored, copy, storedSize };
+  const changes = await changesBy(reading, pair, breathe);
   if (changes.linedUp || reading.layer === 'sturdy') return changes;
+  // Transparency moves the fine mark's runs from their usual places. It does not move the tiles.
   const sturdy = await readSturdyMark(copy, breathe);
-  return sturdy?.payload === reading.payload
-    ? findChanges(stored, copy, sturdy, storedSize, breathe)
-    : changes;
+  return sturdy?.payload === reading.payload ? changesBy(sturdy, pair, breathe) : changes;
 }

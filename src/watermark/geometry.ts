@@ -63,6 +63,10 @@ export function outOfView(rect: Rect, size: Size, window: Rect): Rect {
   }));
 }
 
+export function widened({ x, y, width, height }: Rect, by: number): Rect {
+  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
+}
+
 /** Has no area if the two do not meet. */
 export function overlapOf(a: Rect, b: Rect): Rect {
   const x = Math.max(a.x, b.x);

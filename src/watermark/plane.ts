@@ -93,6 +93,11 @@ export function capped(plane: Plane, limit: number): Plane {
   return { ...plane, values };
 }
 
+/** Estimated from a few hundred of the values, evenly spread. */
 export function quantileOf(values: ArrayLike<number>, share: number): number {
-  return Float32Array.from(values).sort()[Math.floor((values.length - 1) * share)];
+  const count = Math.min(values.length, 401);
+  const few = new Float32Array(count).map(
+    (_, i) => values[Math.floor((i * values.length) / count)]
+  );
+  return few.sort()[Math.floor((count - 1) * share)];
 }

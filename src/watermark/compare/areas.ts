@@ -1,9 +1,7 @@
 import type { Rect } from '@/types/picture';
-import { areaOf, overlapOf, rectBetween } from '../geometry';
+import { areaOf, overlapOf, rectBetween, widened } from '../geometry';
 import type { Plane } from '../plane';
-
-/** A cell with this much surprise may be part of a change. */
-export const SUSPECT = 3;
+import { SUSPECT } from './cells';
 
 /** Touching suspects are a change once their surprise beyond `SUSPECT` adds up to this. */
 const CONVINCING = 40;
@@ -48,9 +46,7 @@ function takeGroup(left: Plane, start: number): { box: Rect; excess: number } {
 }
 
 function addMerging(boxes: Rect[], box: Rect): Rect[] {
-  const { x, y, width, height } = box;
-  const reach = { x: x - GAP, y: y - GAP, width: width + 2 * GAP, height: height + 2 * GAP };
-  const near = boxes.find(other => areaOf(overlapOf(reach, other)) > 0);
+  const near = boxes.find(other => areaOf(overlapOf(widened(box, GAP), other)) > 0);
   if (!near) return [...boxes, box];
   const others = boxes.filter(other => other !== near);
   return addMerging(others, around(box, near));

@@ -1,28 +1,53 @@
 import type { Breathe } from '@/types/job';
-import { createPlane, type Plane, quantileOf } from '../plane';
+import { clamp } from '../geometry';
+import { blur, createPlane, type Plane, quantileOf } from '../plane';
+import type { Colours } from './colours';
+import { imitate } from './imitate';
 
 /** Pictures are compared in squares of this side. */
 export const CELL = 4;
 
-/** The squared error that saving leaves in a flat cell, and its growth with squared contrast. */
+/** A cell with this much surprise may be part of a change. */
+export const SUSPECT = 3;
+
+// The mean squared error that an unchanged cell is allowed: a little for being saved, more for
+// contrast, which shows the smallest misalignment, and more where a filter has moved it far.
 const FLAT_ERROR = 2;
-const ERROR_PER_CONTRAST = 0.02;
+const ERROR_PER_CONTRAST = 0.05;
+const ERROR_PER_TONING = 0.05;
+const MOST_FOR_TONING = 40;
+
+/** A copy that is worse all over is allowed up to this many times as much. */
 const ROUGHEST_COPY = 3;
 
-function gapsOf(a: Plane, b: Plane, shift: number, cells: Plane): void {
+/** A filter is reported when it moves a fifth of the cells by this mean square. */
+const TONED = 6;
+
+/** In levels a pixel: steeper than a sky's shading, or than the mark itself. */
+const LEAST_SLOPE = 2;
+const FEWEST_SLOPES = 30;
+
+export interface Comparison {
+  /** Each cell's error, as a multiple of what saving, resizing and a filter explain. */
+  surprise: Plane;
+  isToned: boolean;
+  /** False when the two show different things, as when a mark has been moved to another photo. */
+  isSamePicture: boolean;
+}
+
+/** Adds the squared gaps from each pixel of `a` to the pixel of `b` that is so far right and down. */
+function addGaps(cells: Plane, a: Plane, b: Plane, right: number, down: number): void {
   const { width, height, values: first } = a;
-  const second = b.values;
+  const second = b.values.subarray(down * width + right);
   const sums = cells.values;
-  const share = 1 / (3 * CELL * CELL);
   const side = CELL;
-  const columns = shift === 1 ? width - 1 : width;
-  const rows = shift === width ? height - 1 : height;
-  for (let y = 0; y < rows; y++) {
+  const share = 1 / (3 * side * side);
+  for (let y = 0; y < height - down; y++) {
     let cell = Math.floor(y / side) * cells.width;
-    for (let at = y * width, end = at + columns; at < end; cell++) {
+    for (let at = y * width, end = at + width - right; at < end; cell++) {
       let sum = 0;
       for (const stop = at + side < end ? at + side : end; at < stop; at++) {
-        const gap = first[at] - second[at + shift];
+        const gap = first[at] - second[at];
         sum += gap * gap;
       }
       sums[cell] += sum * share;
@@ -30,35 +55,64 @@ function gapsOf(a: Plane, b: Plane, shift: number, cells: Plane): void {
   }
 }
 
-const cellsFor = ({ width, height }: Plane): Plane =>
-  createPlane({ width: width / CELL, height: height / CELL });
-
-/** The mean squared difference in each cell, over red, green and blue. */
-export function errorOf(a: Plane[], b: Plane[]): Plane {
-  const cells = cellsFor(a[0]);
-  a.forEach((plane, channel) => gapsOf(plane, b[channel], 0, cells));
+function meanSquaredGaps(a: Colours, b: Colours, right = 0, down = 0): Plane {
+  const cells = createPlane({ width: a[0].width / CELL, height: a[0].height / CELL });
+  a.forEach((plane, channel) => addGaps(cells, plane, b[channel], right, down));
   return cells;
 }
 
-/** The mean squared step from a pixel to its neighbours in each cell. */
-export function contrastOf(picture: Plane[]): Plane {
-  const cells = cellsFor(picture[0]);
-  for (const plane of picture) {
-    gapsOf(plane, plane, 1, cells);
-    gapsOf(plane, plane, plane.width, cells);
+function contrastOf(colours: Colours): Plane {
+  const across = meanSquaredGaps(colours, colours, 1, 0);
+  const down = meanSquaredGaps(colours, colours, 0, 1).values;
+  return { ...across, values: across.values.map((value, i) => value + down[i]) };
+}
+
+/** The share of the stored picture's slopes that run the same way in the copy, if it has any. */
+function slopesKept({ width, values: stored }: Plane, { values: copy }: Plane): number | null {
+  let slopes = 0;
+  let kept = 0;
+  for (let at = 0, end = stored.length - width; at < end; at += 3) {
+    const across = stored[at + 1] - stored[at];
+    const down = stored[at + width] - stored[at];
+    const steepness = across * across + down * down;
+    if (steepness < LEAST_SLOPE * LEAST_SLOPE || (at + 1) % width === 0) continue;
+    const copyAcross = copy[at + 1] - copy[at];
+    const copyDown = copy[at + width] - copy[at];
+    const along = across * copyAcross + down * copyDown;
+    const aside = across * copyDown - down * copyAcross;
+    slopes++;
+    if (along > steepness / 4 && along > 2 * aside && along > -2 * aside) kept++;
   }
-  return cells;
+  return slopes >= FEWEST_SLOPES ? kept / slopes : null;
 }
 
-/** Each cell's error, as a multiple of what saving and resizing explain in this copy. */
-export async function surpriseOf(stored: Plane[], copy: Plane[], breathe: Breathe): Promise<Plane> {
-  const error = errorOf(stored, copy);
+/** Both pictures must have the same size, in whole cells. */
+export async function compareCells(
+  stored: Colours,
+  copy: Colours,
+  breathe: Breathe
+): Promise<Comparison> {
+  const imitation = await imitate(stored, copy, breathe);
   await breathe();
-  const contrast = contrastOf(stored).values;
+  const error = meanSquaredGaps(imitation, copy);
+  const moved = meanSquaredGaps(stored, imitation).values;
   await breathe();
-  const ratios = error.values.map(
-    (value, i) => value / (FLAT_ERROR + ERROR_PER_CONTRAST * contrast[i])
-  );
-  const roughness = Math.min(ROUGHEST_COPY, Math.max(1, 2 * quantileOf(ratios, 0.5)));
-  return { ...error, values: ratios.map(ratio => ratio / roughness) };
+  const contrast = blur(contrastOf(stored), 1).values;
+  await breathe();
+  const toning = moved.map((value, i) => Math.max(0, value - contrast[i] / 4));
+  const usualToning = quantileOf(toning, 0.8);
+  const ratios = error.values.map((value, i) => {
+    const forToning = Math.min(MOST_FOR_TONING, ERROR_PER_TONING * (toning[i] + usualToning));
+    return value / (FLAT_ERROR + ERROR_PER_CONTRAST * contrast[i] + forToning);
+  });
+  const roughness = clamp(2 * quantileOf(ratios, 0.5), 1, ROUGHEST_COPY);
+  const surprise = ratios.map(ratio => ratio / roughness);
+  await breathe();
+
+  const isToned = usualToning > TONED;
+  const isMostlyAlike = quantileOf(surprise, 0.7) < SUSPECT;
+  // Any two skies are alike under some filter, so a filtered copy must show the same things too.
+  const kept = slopesKept(stored[1], copy[1]);
+  const isSamePicture = (kept ?? 0) > 0.35 || (isMostlyAlike && (!isToned || kept === null));
+  return { surprise: { ...error, values: surprise }, isToned, isSamePicture };
 }

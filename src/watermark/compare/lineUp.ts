@@ -18,6 +18,13 @@ import { brightnessOf, capped, detailOf, type Plane, readView } from '../plane';
 import type { Reading } from '../read';
 import { tileSideOf } from '../sturdy/tile';
 
+export interface Pair {
+  /** The protected picture, or a reduced preview of it. */
+  stored: PixelSource;
+  storedSize: Size;
+  copy: PixelSource;
+}
+
 /** A point of the copy is at `turned(point, turn) * scale + offset` in the protected picture. */
 export interface Placement {
   turn: Turn;
@@ -31,10 +38,10 @@ interface Choices extends Omit<Placement, 'offset'> {
 }
 
 /** The two pictures must share this much of the smaller one. */
-const MIN_SHARED = 0.3;
+const MIN_SHARED = 0.4;
 const SKETCH_PIXELS = 12_000;
 const MAX_SKETCH_PIXELS = 100_000;
-const PROBES = 1500;
+const PROBES = 2000;
 
 /** Detail counts up to this many levels, so that a caption's edges cannot outvote a soft photo. */
 const DETAIL_CAP = 3;
@@ -70,33 +77,51 @@ function choicesOf(reading: Reading, copy: Size, stored: Size): Choices {
   return { turn, scale, offsets };
 }
 
-async function sketchOf(source: PixelSource, size: Size, breathe: Breathe): Promise<Plane> {
-  const raster = await readView(source, wholeOf(source), size);
-  await breathe();
-  return capped(detailOf(brightnessOf(raster), 2), DETAIL_CAP);
+interface Sketch {
+  brightness: Plane;
+  detail: Float32Array;
 }
 
-/** `probes` holds x, y and the copy's detail there, in turn. */
-function agreementOf(probes: Float32Array, sketch: Plane, left: number, top: number): number {
-  const { width, height, values } = sketch;
+async function sketchOf(source: PixelSource, size: Size, breathe: Breathe): Promise<Sketch> {
+  const raster = await readView(source, wholeOf(source), size);
+  await breathe();
+  const brightness = brightnessOf(raster);
+  return { brightness, detail: capped(detailOf(brightness, 2), DETAIL_CAP).values };
+}
+
+/** For pixels on a grid, in turn: where `place` puts them, their brightness and their detail. */
+function probesOf(sketch: Sketch, stride: number, place: (share: Point) => Point): Float32Array {
+  const { width, height, values } = sketch.brightness;
+  const probes: number[] = [];
+  for (let row = 0; row < height; row += stride) {
+    for (let column = 0; column < width; column += stride) {
+      const { x, y } = place({ x: (column + 0.5) / width, y: (row + 0.5) / height });
+      probes.push(x, y, values[row * width + column], sketch.detail[row * width + column]);
+    }
+  }
+  return Float32Array.from(probes);
+}
+
+function agreementOf(probes: Float32Array, sketch: Sketch, { x: left, y: top }: Point): number {
+  const { width, height, values } = sketch.brightness;
+  const { detail } = sketch;
   let sum = 0;
-  for (let i = 0, end = probes.length; i < end; i += 3) {
+  for (let i = 0, end = probes.length; i < end; i += 4) {
     const x = probes[i] + left;
     const y = probes[i + 1] + top;
-    if (x >= 0 && y >= 0 && x < width && y < height) {
-      // The small constant settles a featureless picture on the offset that shares the most.
-      sum += probes[i + 2] * values[(y | 0) * width + (x | 0)] + 0.02;
-    }
+    if (x < 0 || y < 0 || x >= width || y >= height) continue;
+    const at = (y | 0) * width + (x | 0);
+    const gap = probes[i + 2] - values[at];
+    // Detail decides. Where there is none, equal brightness and a large overlap do.
+    sum += probes[i + 3] * detail[at] + (gap * gap < 9 ? 1.2 : 0.9);
   }
   return sum;
 }
 
 /** The likeliest placement. Whether the two pictures really are alike there is not judged here. */
 export async function lineUp(
-  stored: PixelSource,
-  copy: PixelSource,
+  { stored, copy, storedSize }: Pair,
   reading: Reading,
-  storedSize: Size,
   breathe: Breathe
 ): Promise<Placement | null> {
   const { turn, scale, offsets } = choicesOf(reading, copy, storedSize);
@@ -106,27 +131,21 @@ export async function lineUp(
   const zoom = Math.min(scaleToFit(smaller, SKETCH_PIXELS), scaleToFit(larger, MAX_SKETCH_PIXELS));
   const storedSketch = await sketchOf(stored, scaled(storedSize, zoom), breathe);
   const copySketch = await sketchOf(copy, scaled(copy, zoom * scale), breathe);
-  const zoomX = storedSketch.width / storedSize.width;
-  const zoomY = storedSketch.height / storedSize.height;
+  const inSketch = ({ x, y }: Point): Point => ({
+    x: (x * storedSketch.brightness.width) / storedSize.width,
+    y: (y * storedSketch.brightness.height) / storedSize.height
+  });
+  await breathe();
+  const stride = Math.ceil(Math.sqrt(areaOf(copySketch.brightness) / PROBES));
+  const probes = probesOf(copySketch, stride, ({ x, y }) =>
+    inSketch(toStored({ x: x * copy.width, y: y * copy.height }, unmoved))
+  );
 
-  const stride = Math.ceil(Math.sqrt((areaOf(smaller) * zoom ** 2) / PROBES));
-  const listed: number[] = [];
-  for (let row = 0; row < copySketch.height; row += stride) {
-    for (let column = 0; column < copySketch.width; column += stride) {
-      const x = ((column + 0.5) * copy.width) / copySketch.width;
-      const point = toStored({ x, y: ((row + 0.5) * copy.height) / copySketch.height }, unmoved);
-      const detail = copySketch.values[row * copySketch.width + column];
-      listed.push(point.x * zoomX, point.y * zoomY, detail);
-    }
-    await breathe();
-  }
-
-  const probes = Float32Array.from(listed);
   let best: { offset: Point; agreement: number } | undefined;
   for (const offset of offsets) {
     const moved = { ...reach, x: reach.x + offset.x, y: reach.y + offset.y };
     if (areaOf(overlapOf(moved, wholeOf(storedSize))) < MIN_SHARED * areaOf(smaller)) continue;
-    const agreement = agreementOf(probes, storedSketch, offset.x * zoomX, offset.y * zoomY);
+    const agreement = agreementOf(probes, storedSketch, inSketch(offset));
     if (!best || agreement > best.agreement) best = { offset, agreement };
     await breathe();
   }
