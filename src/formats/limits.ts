@@ -4,8 +4,8 @@ export const LIMITS = {
   blocks: 10_000,
   /** Scans in a JPEG. Encoders write about ten. */
   scans: 100,
-  /** 8×8 blocks in a JPEG whose scans are measured: 64 MP in four full-size channels. */
-  codedBlocks: 4_000_000,
+  /** 8×8 blocks, over all the scans of a JPEG, when they are counted. 40 MP need about half. */
+  codedBlocks: 20_000_000,
   /** What all the compressed chunks of a PNG may inflate to, together. */
   inflatedBytes: 8_000_000,
   /** How far into bytes of no known layout we look for a picture, a video, EXIF or XMP. */

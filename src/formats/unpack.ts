@@ -26,6 +26,8 @@ export function unpack(blocks: Block[]): Block[] {
     });
     try {
       for (let at = 0; at < stream.length && room >= 0; at += STEP) {
+        // What goes in counts too, or a long stream of empty blocks would be free.
+        room -= Math.min(STEP, stream.length);
         inflater.push(stream.subarray(at, at + STEP), at + STEP >= stream.length);
       }
     } catch {

@@ -10,6 +10,13 @@ const MOST_OF_A_NAME = 20;
 const MOST_RARE = 200;
 const MOST_COMPARED = 200;
 
+/**
+ * Names leave the device in an exported archive, and values never do. A file's own name for a field
+ * can be as private as a value, so it is stored in the value, and `tagWords` takes it out again.
+ */
+export const RARE_NAME: TagName = 'Other field';
+export const RARE_SEPARATOR = ': ';
+
 const DATES: readonly TagName[] = TAG_NAMES.date;
 
 function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
@@ -48,9 +55,10 @@ function withoutEchoes(facts: Fact[]): Fact[] {
 /** Each thing once, by group, and the riskiest first. */
 export function arrange(facts: Fact[], rare: Tag[]): Tag[] {
   const factsByName = groupBy(withoutEchoes(facts), ([name]) => name);
-  const rareRows = [...groupBy(rare, ({ name }) => name).values()].map(tags => ({
-    ...tags[0],
-    value: tidy([...new Set(tags.map(({ value }) => value))].join(', '))
+  const rareRows = [...groupBy(rare, ({ name }) => name)].map(([words, tags]) => ({
+    group: tags[0].group,
+    name: RARE_NAME,
+    value: tidy(words + RARE_SEPARATOR + [...new Set(tags.map(({ value }) => value))].join(', '))
   }));
   let unlisted = rareRows.splice(MOST_RARE).length;
 

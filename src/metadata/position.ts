@@ -41,9 +41,12 @@ export function packedPosition(text: string): Field[] {
 
 /** Coordinates that an app wrote into a comment or into JSON of its own. */
 export function writtenPosition(source: string, text: string): Field[] {
-  const latitude = /lat(?:itude)?[\\"' :=]{1,6}(-?\d{1,2}\.\d{2,}(?:°? ?[NS]\b)?)/i.exec(text);
+  const latitude =
+    /(?:\b|_|gps)lat(?:itude)?[\\"' :=]{1,6}(-?\d{1,2}\.\d{2,}(?:°? ?[NS]\b)?)/i.exec(text);
   const longitude =
     latitude &&
-    /(?:lng|lon|long|longitude)[\\"' :=]{1,6}(-?\d{1,3}\.\d{2,}(?:°? ?[EW]\b)?)/i.exec(text);
+    /(?:\b|_|gps)(?:lng|lon|long|longitude)[\\"' :=]{1,6}(-?\d{1,3}\.\d{2,}(?:°? ?[EW]\b)?)/i.exec(
+      text
+    );
   return longitude ? positionFields(source, latitude[1], longitude[1]) : [];
 }

@@ -20,46 +20,68 @@ async function tryReading(block: Block): Promise<Reading> {
   }
 }
 
-/** Everything that a file holds besides its picture. Never throws. */
-export async function reviewContainer(container: Container): Promise<Review> {
-  const facts: Fact[] = [];
-  const rare: Tag[] = [];
-  let hasGpsFields = false;
-  let isOpaque = false;
-  let fieldCount = 0;
+interface Visit extends Reading {
+  block: Block;
+  isEmbedded: boolean;
+}
 
-  // Blocks inside blocks join the end of the queue, so the file's own come before any limit.
-  const queue = unpack(container.blocks).map(block => ({ block, depth: 0, isEmbedded: false }));
+/** Blocks inside blocks join the end of the queue, so the file's own come before any limit. */
+async function visitAll(blocks: Block[]): Promise<Visit[]> {
+  const queue = blocks.map(block => ({ block, depth: 0, isEmbedded: false }));
+  const visits: Visit[] = [];
+  let room: number = LIMITS.properties;
   for (let i = 0; i < queue.length; i++) {
     const { block, depth, isEmbedded } = queue[i];
-    const isWithinLimits =
-      !block.deflated &&
-      i < LIMITS.entries &&
-      depth < LIMITS.depth &&
-      fieldCount < LIMITS.properties;
-    const reading = isWithinLimits ? await tryReading(block) : unreadable(block);
-    const { fields = [], inner = [], embedded = [], opaque = false } = reading;
-    const meaning = interpret(fields);
-    const found = [...(reading.facts ?? []), ...meaning.facts].filter(([, value]) => value);
-    if (!found.length && !meaning.rare.length && !inner.length && reading.fields && !isEmbedded) {
-      found.push(sized('Empty block', block.data.length, block.name));
-    }
-
-    found.forEach(fact => facts.push(fact));
-    if (!isEmbedded) meaning.rare.forEach(tag => rare.push(tag));
-    fieldCount += fields.length;
-    hasGpsFields ||= meaning.hasGpsFields;
-    isOpaque ||= opaque;
+    const canRead = !block.deflated && i < LIMITS.entries && depth < LIMITS.depth && room > 0;
+    const reading = canRead ? await tryReading(block) : unreadable(block);
+    const { fields = [], facts = [], inner = [], embedded = [] } = reading;
+    visits.push({ ...reading, block, isEmbedded });
+    room -= fields.length + facts.length + inner.length + embedded.length;
     for (const next of inner) queue.push({ block: next, depth: depth + 1, isEmbedded });
     for (const next of embedded) queue.push({ block: next, depth: depth + 1, isEmbedded: true });
   }
+  return visits;
+}
 
-  let location: LocationState = isOpaque ? 'unreadable' : 'none';
-  if (facts.some(([name]) => PLACES.includes(name))) {
+/** A PNG has a chunk for each field, so a latitude and its longitude lie in different blocks. */
+function joinTexts(visits: Visit[]): Visit[] {
+  const isText = ({ block, fields }: Visit): boolean => block.kind === 'text' && !!fields;
+  const texts = visits.filter(isText);
+  if (!texts.length) return visits;
+  const joined = { ...texts[0], fields: texts.flatMap(({ fields = [] }) => fields) };
+  return [...visits.filter(visit => !isText(visit)), joined];
+}
+
+function meaningOf({ block, isEmbedded, fields, facts = [], inner = [] }: Visit): Interpretation {
+  const meaning = interpret(fields ?? []);
+  const stated = [...facts, ...meaning.facts].filter(([, value]) => value);
+  if (isEmbedded) return { ...meaning, facts: stated, rare: [] };
+  const isEmpty = fields && !stated.length && !meaning.rare.length && !inner.length;
+  return {
+    ...meaning,
+    facts: isEmpty ? [sized('Empty block', block.data.length, block.name)] : stated
+  };
+}
+
+/** Everything that a file holds besides its picture. Never throws. */
+export async function reviewContainer(container: Container): Promise<Review> {
+  const visits = joinTexts(await visitAll(unpack(container.blocks)));
+  const meanings = visits.map(meaningOf);
+  const facts = meanings.flatMap(meaning => meaning.facts);
+  const lists = (...names: TagName[]): boolean => facts.some(([name]) => names.includes(name));
+
+  let location: LocationState = visits.some(visit => visit.opaque) ? 'unreadable' : 'none';
+  if (lists(...PLACES)) {
     location = 'found';
-  } else if (hasGpsFields && !facts.some(([name]) => name === 'Unreadable data')) {
+  } else if (meanings.some(meaning => meaning.hasGpsFields) && !lists('Unreadable data')) {
     location = 'blank';
     facts.push(['Empty GPS fields', 'No usable position' satisfies TagChoice]);
   }
-  return { location, tags: arrange(facts, rare) };
+  return {
+    location,
+    tags: arrange(
+      facts,
+      meanings.flatMap(meaning => meaning.rare)
+    )
+  };
 }

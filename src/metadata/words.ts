@@ -3,6 +3,7 @@ import { tags as french } from '@/lang/fr/tags';
 import { formatBytes } from '@/lang/units';
 import type { Tag } from '@/types/metadata';
 import type { Language } from '@/types/settings';
+import { RARE_NAME, RARE_SEPARATOR } from './arrange';
 import { SIZED } from './reading';
 import { FORMATS } from './vocabulary';
 
@@ -27,11 +28,14 @@ function translateValue(name: TagName, value: string, language: keyof typeof TRA
   return has(choices, value) ? choices[value] : decimals;
 }
 
-/** A tag as the screens show it. A rare tag keeps the name that its file gave it. */
+/** A tag as the screens show it. A rare tag shows under the name that its file gave it. */
 export function tagWords(
   { name, value }: Pick<Tag, 'name' | 'value'>,
   language: Language
 ): { name: string; value: string } {
+  const split = name === RARE_NAME ? value.indexOf(RARE_SEPARATOR) : -1;
+  if (split > 0)
+    return { name: value.slice(0, split), value: value.slice(split + RARE_SEPARATOR.length) };
   if (language === 'en') return { name, value };
   const { names } = TRANSLATIONS[language];
   if (!has(names, name)) return { name, value };

@@ -15,11 +15,6 @@ interface FittedXmp {
 
 const ROOT_END = '</rdf:RDF>';
 
-const valuesOf = (packet: Uint8Array, name: RegExp): Uint8Array[] =>
-  readXmp(packet)
-    .properties.filter(({ path }) => name.test(path[0]))
-    .map(({ value }) => value);
-
 /** A copy that asks for no turn, and no longer announces a video, which is not carried. */
 export function uprightXmp(packet: Uint8Array): Uint8Array {
   const copy = concat([packet]);
@@ -50,7 +45,9 @@ function unwrap(packet: Uint8Array): Uint8Array {
 /** A packet of at most `room` bytes, with what does not fit as its extension. */
 export function fitXmp(xmp: Xmp, room: number): FittedXmp {
   const { packet, extension } = xmp;
-  const [stated] = valuesOf(packet, /:HasExtendedXMP$/);
+  const stated = readXmp(packet).properties.find(({ path }) =>
+    path[0].endsWith(':HasExtendedXMP')
+  )?.value;
   if (extension && stated?.length === 32 && packet.length <= room) {
     return { packet, extension: { guid: latin1(stated), data: extension } };
   }

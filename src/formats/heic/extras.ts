@@ -28,7 +28,7 @@ export const isAlphaOf = (item: Item, picture: Set<number>): boolean =>
 
 function kindOf(item: Item, primary: Item): BlockKind {
   if (item.type === 'Exif') return 'exif';
-  if (item.type === 'tmap') return 'hint';
+  if (item.type === 'tmap' || item.contentType.endsWith(':photo:metadata:styles')) return 'hint';
   if (/rdf\+xml|xmp/.test(item.contentType)) {
     const subjects = targetsOf(item, 'cdsc');
     return !subjects.length || subjects.includes(primary.id) ? 'xmp' : 'otherXmp';

@@ -85,10 +85,13 @@ function readProperties(items: Items, iprp: Box[]): void {
 
 function readReferences(items: Items, iref: Uint8Array): void {
   const idWidth = iref[0] ? 4 : 2;
+  let total = 0;
   for (const { type, body } of boxesIn(iref, 4)) {
     const next = fieldsOf(body, 0);
     const from = items.get(next(idWidth));
-    from?.references.push({ type, to: Array.from({ length: next(2) }, () => next(idWidth)) });
+    const length = next(2);
+    if ((total += length) > LIMITS.blocks) throw new Problem('damaged');
+    from?.references.push({ type, to: Array.from({ length }, () => next(idWidth)) });
   }
 }
 

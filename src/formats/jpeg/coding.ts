@@ -104,7 +104,7 @@ function readScan(coding: Coding, body: Uint8Array, data: Uint8Array): Uint8Arra
   const progressive = (frame.marker & 3) === (SOF_PROGRESSIVE & 3);
   const [first, last, bits] = progressive ? body.subarray(length - 3, length) : [0, 63, 0];
   const refines = bits >> 4 > 0;
-  if (first > last || last > 63) return null;
+  if (first > last || last > 63 || (first > 0 && body[0] > 1)) return null;
 
   function take(marker: number, slot: number): Uint8Array | undefined {
     const part = coding.tables.get(slotOf(marker, slot));

@@ -116,14 +116,18 @@ function* measureScan(frame: Frame, scan: Scan, seen: Int32Array): Steps<Measure
 
 /** The scans with only the bytes that hold picture. */
 export function* measureScans(frame: Frame, scans: Scan[]): Steps<MeasuredScan[]> {
-  const sizes = frame.components.map(component => countUnits(frame, component));
-  if (!isCommon(frame) || sizes.reduce((a, b) => a + b) > LIMITS.codedBlocks) return null;
-  const banded = scans.some(scan => scan.first > 0);
-  const seen = sizes.map(blocks => new Int32Array(banded ? 2 * blocks : 0));
+  const blocks = scans
+    .flatMap(scan => scan.channels)
+    .reduce((sum, { component }) => sum + countUnits(frame, component), 0);
+  if (!isCommon(frame) || blocks > LIMITS.codedBlocks) return null;
+  const seen = new Map<Component, Int32Array>();
   const measured: MeasuredScan[] = [];
   for (const scan of scans) {
-    const index = frame.components.indexOf(scan.channels[0].component);
-    const exact = yield* measureScan(frame, scan, seen[index]);
+    const { component } = scan.channels[0];
+    if (scan.first > 0 && !seen.has(component)) {
+      seen.set(component, new Int32Array(2 * countUnits(frame, component)));
+    }
+    const exact = yield* measureScan(frame, scan, seen.get(component) ?? new Int32Array(0));
     if (!exact) return null;
     measured.push(exact);
   }

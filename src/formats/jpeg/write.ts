@@ -25,7 +25,7 @@ const BARE_JFIF = [1, 1, 0, 0, 1, 0, 1, 0, 0];
 /** Version 100 and no flags. */
 const BARE_ADOBE = [0, 100, 0, 0, 0, 0];
 
-export const segment = (marker: number, ...body: Piece[]): Uint8Array =>
+const segment = (marker: number, ...body: Piece[]): Uint8Array =>
   concat([[0xff, marker], be16(lengthOf(body) + 2), ...body]);
 
 function profileSegments(profile: Uint8Array): Uint8Array[] {

@@ -33,7 +33,7 @@ const FRAMING = 12;
 const isColourChunk = (type: string): type is keyof ColourChunks => type in COLOUR_LENGTHS;
 
 function walk(bytes: Uint8Array): {
-  chunks: { type: string; body: Uint8Array }[];
+  chunks: { type: string; body: Uint8Array; isLate: boolean }[];
   runs: Uint8Array[];
   trailer: Uint8Array;
 } {
@@ -52,7 +52,7 @@ function walk(bytes: Uint8Array): {
     if (runStart) runs.push(bytes.subarray(runStart, at));
     runStart = 0;
     const body = bytes.subarray(at + 8, end - 4);
-    if (type !== 'IEND' || body.length) chunks.push({ type, body });
+    if (type !== 'IEND' || body.length) chunks.push({ type, body, isLate: runs.length > 0 });
     if (type === 'IEND') return { chunks, runs, trailer: bytes.subarray(end) };
   }
   throw new Problem('damaged');
@@ -72,15 +72,18 @@ export function readPng(bytes: Uint8Array): Png {
   const isGrey = !(colourType & COLOUR_TYPE.colour);
   const hasChannel = !!(colourType & COLOUR_TYPE.alpha);
 
-  // A chunk that is repeated, or of a length that decoders reject, is not part of the picture.
+  // Decoders ignore a chunk that is repeated, of the wrong length, or after the picture data.
   const blocks: Block[] = [];
   const colourChunks: ColourChunks = {};
   let palette: Uint8Array | undefined;
   let transparency: Uint8Array | undefined;
-  for (const { type, body } of chunks) {
+  for (const { type, body, isLate } of chunks) {
     const { length } = body;
     const keyFits = isIndexed ? length <= (palette?.length ?? 0) / 3 : length === (isGrey ? 2 : 6);
-    if (type === 'PLTE' && isIndexed && !palette && length <= 768 && length % 3 === 0) {
+    if (isLate) {
+      const block = ancillaryBlock(type, body);
+      blocks.push(block.kind === 'profile' ? { ...block, kind: 'unknown' } : block);
+    } else if (type === 'PLTE' && isIndexed && !palette && length <= 768 && length % 3 === 0) {
       palette = body;
     } else if (type === 'tRNS' && !hasChannel && !transparency && keyFits) {
       transparency = body;

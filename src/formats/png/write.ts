@@ -8,7 +8,7 @@ import { chunk, PNG_SIGNATURE, XMP_KEYWORD } from './chunks';
 import type { Png } from './read';
 
 /** PNG has no chunk for IPTC. This hex dump is where ExifTool, Exiv2 and ImageMagick look. */
-export function rawProfile(type: string, data: Uint8Array): Uint8Array {
+function rawProfile(type: string, data: Uint8Array): Uint8Array {
   const lines = split(data, 36).map(line => bufferOf(line).toString('hex'));
   const dump = ['', type, String(data.length).padStart(8), ...lines, ''].join('\n');
   return chunk('zTXt', [`Raw profile type ${type}\0\0`, zlibSync(concat([dump]))]);

@@ -105,6 +105,7 @@ export const TAG_NAMES = {
     'Format details',
     'Display hints',
     'Empty block',
+    'Other field',
     'Tags not listed'
   ]
 } as const satisfies Record<TagGroup, readonly string[]>;

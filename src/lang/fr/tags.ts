@@ -96,6 +96,7 @@ export const tags: TagWords = {
     'Format details': 'Détails du format',
     'Display hints': 'Indications d’affichage',
     'Empty block': 'Bloc vide',
+    'Other field': 'Autre champ',
     'Tags not listed': 'Champs non listés'
   },
   choices: {

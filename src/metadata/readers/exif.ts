@@ -96,14 +96,12 @@ function keyOf(directory: string, tag: number): string {
 
 async function fieldsOf(tiff: Tiff): Promise<Field[]> {
   const parsed = await parse(writeTiff(tiff, soundEntries), OPTIONS);
-  const fields = DIRECTORY_NAMES.flatMap(directory =>
-    Object.entries(parsed?.[directory] ?? {}).map(([tag, value]): Field => {
-      const key = keyOf(directory, Number(tag));
-      return [key, valueText(key, value, tiff.littleEndian)];
+  return DIRECTORY_NAMES.flatMap(directory =>
+    [...new Set(tiff[directory].map(({ tag }) => tag))].map((tag): Field => {
+      const key = keyOf(directory, tag);
+      return [key, valueText(key, parsed?.[directory]?.[tag], tiff.littleEndian)];
     })
   );
-  // The pointers from one directory to another.
-  return fields.filter(([key]) => !key.endsWith('IFD'));
 }
 
 /** Makers point to their previews in many ways, so it is simpler to look for the picture. */

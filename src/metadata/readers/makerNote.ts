@@ -1,5 +1,5 @@
-import { findText, hasText, latin1 } from '@/formats/bytes';
-import { type Entry, integerOf, readDirectory, TYPE } from '@/formats/tiff';
+import { concat, findText, hasText, latin1, viewOf } from '@/formats/bytes';
+import { type Entry, integerOf, isTiff, readDirectory, TYPE } from '@/formats/tiff';
 import type { Field } from '../reading';
 import { decodeField, decodeUtf16 } from '../text';
 
@@ -75,6 +75,7 @@ const BY_HEADER: Layout[] = [
   { pattern: /^AOC\0/, start: 6, keys: PENTAX },
   { pattern: /^PENTAX \0/, start: 10, base: 0, keys: PENTAX },
   { pattern: /^RICOH\0(II|MM)/, start: 8, base: 0, keys: PENTAX },
+  { pattern: /^MOT\0/, start: 8, base: 0, keys: { 0x5501: SERIAL } },
   { pattern: /^(SIGMA|FOVEON)/, start: 10, keys: { 0x02: SERIAL } }
 ];
 const BY_MAKE: Layout[] = [
@@ -88,22 +89,36 @@ function pick(entries: Entry[], keys: Layout['keys'], littleEndian: boolean): Fi
     const known = keys[entry.tag];
     if (!known) return [];
     const [key, offset] = typeof known === 'string' ? [known, 0] : known;
+    // Panasonic pads a short serial number in front.
+    const start =
+      key === SERIAL ? Math.max(0, entry.value.subarray(0, 4).findIndex(Boolean)) : offset;
     const isNumber = entry.type === TYPE.short || entry.type === TYPE.long;
     const text = isNumber
       ? String(integerOf(entry, littleEndian) ?? 0)
-      : decodeField(entry.value.subarray(offset));
+      : decodeField(entry.value.subarray(start));
     // Zeros are no value. Control characters mean that an editor moved the note off its offsets.
     return /^[0 ]*$|[^ -~\xa0-\uffff]/.test(text) ? [] : [[key, text]];
   });
 }
 
-function directoryFields(note: Uint8Array, exif: Uint8Array, layout: Layout): Field[] {
+/** The bytes that a note's offsets count in, and where the note starts in them. */
+function frameOf(note: Uint8Array, exif: Uint8Array, { base }: Layout): [Uint8Array, number] {
   const noteAt = note.byteOffset - exif.byteOffset;
-  const base = layout.base === undefined ? 0 : noteAt + layout.base;
-  const bytes = exif.subarray(base);
+  if (base !== undefined) return [exif.subarray(noteAt + base), -base];
+  // Canon ends a note with the offset that it had before any editor moved it.
+  const footer = note.subarray(-8);
+  const hasFooter = footer.length === 8 && isTiff(footer);
+  const first = hasFooter ? viewOf(footer).getUint32(4, hasText(footer, 'II')) : noteAt;
+  return first === noteAt || first > 0xffff
+    ? [exif, noteAt]
+    : [concat([new Uint8Array(first), note]), first];
+}
+
+function directoryFields(note: Uint8Array, exif: Uint8Array, layout: Layout): Field[] {
+  const [bytes, noteAt] = frameOf(note, exif, layout);
   // A note keeps its byte order when an editor changes the EXIF's. Its count is under 256.
   const littleEndian = note[layout.start] !== 0;
-  const { entries } = readDirectory(bytes, noteAt + layout.start - base, littleEndian);
+  const { entries } = readDirectory(bytes, noteAt + layout.start, littleEndian);
   const fields = pick(entries, layout.keys, littleEndian);
 
   const equipment =
