@@ -12,6 +12,7 @@ import { codec } from './browser/codec';
 import { device, openDeviceSettings } from './browser/device';
 import { saver, sharer } from './browser/downloads';
 import { files } from './browser/files';
+import { heicDecoderLoaded } from './browser/heicDecoder';
 import { becomeOnlyTab } from './browser/onlyTab';
 import { createBrowserPicker, createDropInbox } from './browser/picks';
 import { printer } from './browser/printer';
@@ -36,7 +37,7 @@ const services: Services = {
   }
 };
 
-void becomeOnlyTab().then(() => {
+void Promise.all([becomeOnlyTab(), Promise.allSettled([heicDecoderLoaded])]).then(() => {
   // For the browser's console and the end-to-end tests.
   Object.assign(window, { stillseal: services });
   registerRootComponent(createApp(services));

@@ -5,6 +5,7 @@ import { startExpo } from './expoCli';
 
 const USUAL_PORT = 8081;
 const LOOPBACK = '127.0.0.1';
+const BUNDLE_PATH = /"(\/[\w./]+\.bundle\?platform=web[^"]*)"/g;
 
 function isFree(port: number): Promise<boolean> {
   return new Promise(resolve => {
@@ -27,12 +28,13 @@ async function choosePort(asked: string | undefined): Promise<number> {
   return port;
 }
 
-/** Metro bundles on the first request. Making it here spares the visitor a blank page. */
+/** Metro bundles on the first request. Making those here spares the visitor a blank page. */
 async function warmUp(origin: string): Promise<void> {
-  let page: Response | null = null;
-  while (!(page = await fetch(origin).catch(() => null))) await sleep(200);
-  for (const [, script] of (await page.text()).matchAll(/<script src="([^"]+)"/g)) {
-    await (await fetch(new URL(script, origin))).arrayBuffer();
+  while (!(await fetch(origin).catch(() => null))) await sleep(200);
+  const paths = new Set(['/']);
+  for (const path of paths) {
+    const text = await (await fetch(origin + path)).text();
+    for (const [, bundle] of text.matchAll(BUNDLE_PATH)) paths.add(bundle);
   }
 }
 

@@ -5,7 +5,7 @@ import type { ManipulatorOutput } from '@/platform/codec';
 import { toProblem } from '@/types/problem';
 import type { Codec, Rendering } from '@/types/services';
 import { blobOf, bytesOf, files } from './files';
-import { loadHeic } from './heavyModules';
+import { decodeHeic } from './heicDecoder';
 import { drawingSurface } from './surface';
 
 const JPEG_END = Uint8Array.of(0xff, 0xd9);
@@ -51,7 +51,7 @@ function cut(
 async function decodable(bytes: Uint8Array): Promise<Blob> {
   const container = readContainer(bytes);
   const { format, orientation } = container;
-  if (format === 'heic') return blobOf(await loadHeic().heicToPng(bytes));
+  if (format === 'heic') return decodeHeic(bytes);
   // Chromium makes no bitmap of a JPEG that lacks its end marker, and ignores a second one.
   if (format === 'jpeg') return blobOf(bytes, JPEG_END);
   if (orientation === 1) return blobOf(bytes);

@@ -42,9 +42,12 @@ export async function openAppIn(browser: Browser, url: string, options: AppOptio
 
   async function goto(path: string) {
     await page.goto(path);
-    await page.waitForFunction('window.stillseal !== undefined').catch(cause => {
-      throw new Error(`The app did not start. ${errors.join('\n')}`, { cause });
-    });
+    // The first words come after the sweep at launch, which would take a test's own files.
+    await page
+      .waitForFunction(() => document.getElementById('root')?.textContent)
+      .catch(cause => {
+        throw new Error(`The app did not start. ${errors.join('\n')}`, { cause });
+      });
   }
   await goto(path);
 
