@@ -17,8 +17,10 @@ before(async () => {
 });
 
 test('each phone bundle compiles, with the app and its adapters in it', t => {
-  for (const { platform, bytes, sources } of bundles) {
-    t.diagnostic(`${platform}: ${(bytes / 1e6).toFixed(2)} MB, ${sources.length} modules`);
+  for (const { platform, kind, bytes, sources } of bundles) {
+    t.diagnostic(
+      `${platform}: ${(bytes / 1e6).toFixed(2)} MB of ${kind}, ${sources.length} modules`
+    );
     for (const expected of ['index.ts', 'src/app/_layout.tsx', 'src/platform/files.ts']) {
       assert.ok(sources.includes(expected), `${platform} lacks ${expected}`);
     }
