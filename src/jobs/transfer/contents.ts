@@ -23,9 +23,6 @@ export const zippedImageOf = (id: string, format: OutputFormat): string =>
 export const zippedThumbOf = (id: string, format: OutputFormat): string =>
   `thumbs/${id}.${EXTENSIONS[format]}`;
 
-export const isZippedPicture = (name: string): boolean =>
-  /^(images|thumbs)\/[0-9a-f-]{36}\.(png|jpg)$/.test(name);
-
 const headSchema = z.object({ kind: z.literal(KIND), version: z.int().check(z.positive()) });
 const manifestSchema = z.object({ records: z.array(z.string().check(z.refine(isRecordId))) });
 

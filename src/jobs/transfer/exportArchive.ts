@@ -27,7 +27,7 @@ interface Packing extends ExportServices {
   breathe: Breathe;
 }
 
-export interface ExportSummary {
+interface ExportSummary {
   records: number;
   /** Finished records that went without their image: not asked for, missing or changed. */
   withoutImage: number;

@@ -12,7 +12,7 @@ import { beginImport, keepImport, noteStep, undoUnfinishedImport } from './undo'
 import { unpack, type Unpacking } from './unpack';
 import { openZip } from './zipReader';
 
-export type ImportSummary = Record<'added' | 'merged' | 'unchanged', number>;
+type ImportSummary = Record<'added' | 'merged' | 'unchanged', number>;
 
 /** Checks the whole zip, then merges it into the archive: all of it, or on any failure nothing. */
 export function importArchive(

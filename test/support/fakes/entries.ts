@@ -8,7 +8,7 @@ import {
 } from '@/types/record';
 import type { JobServices } from '@/types/services';
 
-export type FinishedEntry = ArchiveEntry & { record: FinishedRecord };
+type FinishedEntry = ArchiveEntry & { record: FinishedRecord };
 
 const sha256 = (content: Uint8Array | string) => createHash('sha256').update(content).digest('hex');
 

@@ -2,7 +2,7 @@ import type { Files } from '@/types/services';
 
 /** `fail`: one operation throws. `kill`: so does every later one, as if the app were gone. */
 export const FAULT_KINDS = ['fail', 'kill'] as const;
-export type FaultKind = (typeof FAULT_KINDS)[number];
+type FaultKind = (typeof FAULT_KINDS)[number];
 
 export interface Fault {
   /** Counts the calls to a service, most often Files, and breaks the one whose turn it is. */

@@ -7,7 +7,7 @@ import { createMemoryArchive } from './memoryArchive';
 import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 
-export interface SentFile {
+interface SentFile {
   name: string;
   bytes: Uint8Array;
   mimeType?: string;
@@ -21,7 +21,7 @@ interface Sent {
   copied: string[];
 }
 
-export type FakeServices<Disk extends Files = MemoryFiles> = Services & { files: Disk; sent: Sent };
+type FakeServices<Disk extends Files = MemoryFiles> = Services & { files: Disk; sent: Sent };
 
 /** A file that the user chose, for a fake picker or inbox to give. */
 export function fakePick(
