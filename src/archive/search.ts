@@ -1,6 +1,6 @@
 import type { ImageRecord } from '@/types/record';
 
-export type RecordFilter = 'all' | 'cleaned' | 'watermarked';
+type RecordFilter = 'all' | 'cleaned' | 'watermarked';
 
 /** Characters that Unicode does not take apart, as people type them when they search. */
 const PLAIN: Record<string, string> = {

@@ -108,7 +108,6 @@ export function buildReport(entry: ArchiveEntry, occasion: Occasion): Report {
   };
 }
 
-/** Counts only: even a tag's name can be text from the file, such as a PNG keyword. */
 function countRemoved({ removedTags }: ArchiveEntry): Report['metadata']['removed'] {
   return TAG_GROUPS.map(group => ({
     group,

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import { parseJson } from '@/archive/json';
 import { isRecordId, outputPathOf, thumbPathOf } from '@/archive/layout';
 import { toEntry } from '@/archive/recordFile';
-import { TAG_NAMES, type TagName } from '@/lang/en/tags';
 import { countCharacters, NOTE_LIMIT, OWNER_LIMIT } from '@/types/options';
 import { EXTENSIONS, OUTPUT_FORMATS, type OutputFormat } from '@/types/picture';
 import { Problem } from '@/types/problem';
@@ -47,20 +46,11 @@ const enclosedSchema = z.object({
 /** Which of a record's pictures are in the zip. */
 export type Enclosed = z.infer<typeof enclosedSchema>;
 
-const OUR_TAG_NAMES = new Set<string>(Object.values(TAG_NAMES).flat());
-
-/** A rare tag's name is the file's own text, such as a PNG keyword, so it counts as a value. */
-const nameToSend = (name: string): string =>
-  OUR_TAG_NAMES.has(name) ? name : ('Tags not listed' satisfies TagName);
-
 /** A record as it leaves the device: no removed value, no path and no device code. */
 export function packedRecordText(entry: ArchiveEntry, enclosed: Enclosed): string {
   return JSON.stringify({
     record: { ...entry.record, outputPath: undefined, thumbPath: undefined },
-    removedTags: entry.removedTags.map(({ value, ...tag }) => ({
-      ...tag,
-      name: nameToSend(tag.name)
-    })),
+    removedTags: entry.removedTags.map(({ value, ...tag }) => tag),
     steps: entry.steps,
     verifications: entry.verifications,
     exports: entry.exports.map(({ deviceCode, ...exported }) => exported),
