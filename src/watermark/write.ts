@@ -4,11 +4,12 @@ import { Problem } from '@/types/problem';
 import { planFineMark, writeFineMark } from './fine/write';
 import { scaled, scaleToFit, wholeOf } from './geometry';
 import { readView } from './plane';
-import { planSturdyMark, writeSturdyMark } from './sturdy/write';
+import { planSturdyMark } from './sturdy/plan';
+import { writeSturdyMark } from './sturdy/write';
 
 export const MIN_SIDE = 256;
 
-const OVERVIEW_PIXELS = 100_000;
+const OVERVIEW_PIXELS = 65_536;
 
 export interface Marker {
   /**
@@ -28,6 +29,7 @@ export async function planMarks(
   const overview = await readView(source, wholeOf(source), size);
   await breathe();
   const sturdy = await planSturdyMark(source, overview, payload, breathe);
+  await breathe();
   const fine = planFineMark(source, overview, payload);
   return {
     markBand(band, top) {

@@ -1,10 +1,11 @@
 import type { Raster, Rect, Size } from '@/types/picture';
 import { bitsOfHex } from '../payload';
-import { columnOfBit, placeRuns, REPEATS, rowOfBit, SYNC } from './layout';
+import { columnOfBit, placeRuns, REPEATS, rowOfBit, RUN, SYNC } from './layout';
 
-export interface FinePlan {
+interface FinePlan {
   runs: Rect[];
-  bits: number[];
+  /** A run's bits, by row and column. */
+  stamp: Uint8Array[];
 }
 
 /** `overview` is a reduced copy of the picture, which shows where it is opaque. */
@@ -18,21 +19,23 @@ export function planFineMark(size: Size, overview: Raster, payload: string): Fin
   const suits = ({ x, y, width, height }: Rect): boolean =>
     isOpaque(x, y) && isOpaque(x + width - 1, y + height - 1);
   const repeated = bitsOfHex(payload).flatMap(bit => Array<number>(REPEATS).fill(bit));
-  return {
-    runs: placeRuns(size, payload, suits),
-    bits: [...bitsOfHex(SYNC.toString(16)), ...repeated]
-  };
+  const stamp = Array.from({ length: RUN.height }, () => new Uint8Array(RUN.width));
+  [...bitsOfHex(SYNC.toString(16)), ...repeated].forEach((bit, i) => {
+    stamp[rowOfBit(i)][columnOfBit(i)] = bit;
+  });
+  return { runs: placeRuns(size, payload, suits), stamp };
 }
 
-export function writeFineMark({ runs, bits }: FinePlan, band: Raster, top: number): void {
-  const { data, width, height, channels } = band;
-  for (const run of runs) {
-    if (run.y + run.height <= top || run.y >= top + height) continue;
-    for (let bit = 0; bit < bits.length; bit++) {
-      const row = run.y + rowOfBit(bit) - top;
-      if (row < 0 || row >= height) continue;
-      const blue = (row * width + run.x + columnOfBit(bit)) * channels + 2;
-      if (channels === 3 || data[blue + 1] === 255) data[blue] = (data[blue] & 0xfe) | bits[bit];
+export function writeFineMark({ runs, stamp }: FinePlan, band: Raster, top: number): void {
+  const { data, width, channels } = band;
+  const bottom = top + band.height;
+  for (const run of runs.filter(({ y, height }) => y < bottom && y + height > top)) {
+    for (let y = Math.max(top, run.y); y < Math.min(bottom, run.y + run.height); y++) {
+      const bits = stamp[y - run.y];
+      let blue = ((y - top) * width + run.x) * channels + 2;
+      for (let x = 0, end = run.width; x < end; x++, blue += channels) {
+        if (channels === 3 || data[blue + 1] === 255) data[blue] = (data[blue] & 0xfe) | bits[x];
+      }
     }
   }
 }

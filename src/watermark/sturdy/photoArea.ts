@@ -11,21 +11,28 @@ const HARSH = 50;
 /** A cell counts as photo when more than this share of its pixels is in between. */
 const PHOTO_SHARE = 0.5;
 
-function scoreCells({ width, height, values }: Plane): Plane {
+/** With less of it flat than this, a picture is no page. */
+const PAGE_SHARE = 0.2;
+
+function scoreCells({ width, height, values }: Plane): Plane | null {
   const cells = createPlane({ width: CELLS, height: CELLS });
   const scores = cells.values;
   const cellsPerPixel = CELLS / width;
   const [flat, harsh, share] = [FLAT ** 2, HARSH ** 2, PHOTO_SHARE];
+  let seen = 0;
+  let flats = 0;
   for (let y = 1; y < height - 1; y += 2) {
     const firstCell = Math.floor((y * CELLS) / height) * CELLS;
     for (let x = 1, at = y * width + 1; x < width - 1; x += 2, at += 2) {
       const around = values[at - 1] + values[at + 1] + values[at - width] + values[at + width];
       const bend = 4 * values[at] - around;
+      seen++;
+      if (bend * bend <= flat) flats++;
       const isBetween = bend * bend > flat && bend * bend < harsh;
       scores[firstCell + ((x * cellsPerPixel) | 0)] += isBetween ? 1 - share : -share;
     }
   }
-  return cells;
+  return flats > PAGE_SHARE * seen ? cells : null;
 }
 
 /** The rectangle with the highest sum: Kadane's search down the rows, for each span of columns. */
@@ -51,9 +58,9 @@ function bestRect({ width, height, values }: Plane): Rect | null {
   return best;
 }
 
-/** Where the photo is in a screenshot or a frame, roughly. */
+/** Where the photo is in a screenshot or a frame, roughly. Null for a bare photo. */
 export function photoAreaOf(brightness: Plane): Rect | null {
   const cells = scoreCells(brightness);
-  const rect = bestRect(cells);
+  const rect = cells && bestRect(cells);
   return rect && outOfView(rect, cells, wholeOf(brightness));
 }

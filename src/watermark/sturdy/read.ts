@@ -27,8 +27,8 @@ export interface SturdyReading extends MarkReading {
   shift: Point;
 }
 
-const VIEW_PIXELS = 260_000;
-const CLOSE_VIEW_PIXELS = 520_000;
+const VIEW_PIXELS = 130_000;
+const CLOSE_VIEW_PIXELS = 390_000;
 const MIN_VIEW_SIDE = 32;
 
 /** The side at which a view shows all of a tile's waves and little else. */

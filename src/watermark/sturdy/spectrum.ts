@@ -22,7 +22,7 @@ export const NOISE_POWER = 4 / Math.PI;
 
 const NOISE_RADIUS = 12;
 const PADDING = 1.5;
-const PADDED_PIXELS = 2 ** 19;
+const PADDED_PIXELS = 2 ** 18;
 
 /** Padding samples the spectrum finely enough to catch each peak, as far as time allows. */
 function paddedSize(size: Size): Size {

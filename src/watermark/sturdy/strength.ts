@@ -1,15 +1,7 @@
 import type { Breathe } from '@/types/job';
 import type { Raster } from '@/types/picture';
 import { clamp } from '../geometry';
-import {
-  blur,
-  brightnessOf,
-  capped,
-  createPlane,
-  detailOf,
-  magnitudeOf,
-  type Plane
-} from '../plane';
+import { blur, brightnessOf, createPlane, detailOf, magnitudeOf, type Plane } from '../plane';
 
 // A strength is the pattern's RMS, in levels of 255. Readers need none of these numbers.
 
@@ -25,11 +17,20 @@ const WHITE_BOOST = 0.7;
 
 const PER_ACTIVITY = 0.4;
 const CEILING = 2.2;
-const CEILING_STEP = 0.01;
 const LOWEST_PSNR = 42.4;
 
 /** What dithered rounding adds to the mean squared error. */
 const ROUNDING_ERROR = 1 / 6;
+
+/** Strengths are counted in these steps, and written in so many grades. */
+const STEP = 0.01;
+const GRADES = 12;
+
+interface Strength {
+  /** By grade, the strongest first. */
+  strengths: number[];
+  grades: Plane;
+}
 
 function erodeRowsIntoColumns({ width, height, values }: Plane): Plane {
   const eroded = createPlane({ width: height, height: width });
@@ -68,16 +69,16 @@ function wantedStrength(brightness: Plane, activity: Plane, tileSide: number): P
  * parts drown the pattern most, so they are where strength buys least.
  */
 function ceilingFor({ values }: Plane): number {
-  const top = Math.round(CEILING / CEILING_STEP);
+  const top = Math.round(CEILING / STEP);
   const counts = new Uint32Array(top + 1);
   for (let i = 0, count = values.length; i < count; i++) {
-    const steps = values[i] / CEILING_STEP + 0.5;
+    const steps = values[i] / STEP + 0.5;
     counts[steps < top ? steps | 0 : top]++;
   }
   let left = values.length;
   let budget = left * (255 ** 2 / 10 ** (LOWEST_PSNR / 10) - ROUNDING_ERROR);
   for (let step = 0; step <= top; step++) {
-    const error = (step * CEILING_STEP) ** 2;
+    const error = (step * STEP) ** 2;
     if (error * left > budget) return Math.sqrt(budget / left);
     budget -= error * counts[step];
     left -= counts[step];
@@ -85,12 +86,26 @@ function ceilingFor({ values }: Plane): number {
   return CEILING;
 }
 
+function graded(wanted: Plane, ceiling: number): Strength {
+  const ratio = (FLOOR / ceiling) ** (1 / (GRADES - 1));
+  const gradeOfStep = new Uint8Array(Math.ceil(ceiling / STEP)).map((_, step) =>
+    clamp(Math.round(Math.log(((step + 0.5) * STEP) / ceiling) / Math.log(ratio)), 0, GRADES - 1)
+  );
+  const values = wanted.values.slice();
+  for (let i = 0, count = values.length; i < count; i++) {
+    const strength = values[i];
+    values[i] = strength < ceiling ? gradeOfStep[(strength / STEP) | 0] : 0;
+  }
+  const strengths = Array.from({ length: GRADES }, (_, grade) => ceiling * ratio ** grade);
+  return { strengths, grades: { ...wanted, values } };
+}
+
 /** How much pattern each part of a picture hides. `overview` is a reduced copy of it. */
 export async function strengthOf(
   overview: Raster,
   tileSide: number,
   breathe: Breathe
-): Promise<Plane> {
+): Promise<Strength> {
   const brightness = brightnessOf(overview);
   const detail = blur(magnitudeOf(detailOf(brightness, 1)), 1);
   await breathe();
@@ -98,5 +113,6 @@ export async function strengthOf(
   const texture = erode(erode(detail));
   await breathe();
   const wanted = wantedStrength(brightness, blur(texture, 1), tileSide);
-  return capped(wanted, ceilingFor(wanted));
+  await breathe();
+  return graded(wanted, ceilingFor(wanted));
 }

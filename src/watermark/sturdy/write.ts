@@ -1,85 +1,73 @@
-import type { Breathe } from '@/types/job';
-import type { Raster, Size } from '@/types/picture';
-import type { Plane } from '../plane';
-import { drawWaves } from './fourier';
-import { strengthOf } from './strength';
-import { tileSideOf, wavesOf } from './tile';
+import type { Raster } from '@/types/picture';
+import { GROUP, type SturdyPlan } from './plan';
 
-export interface SturdyPlan extends Size {
-  tile: Plane;
-  strength: Plane;
-  /** Rounding thresholds. Each row of the picture starts somewhere in the first `DITHER_PERIOD`. */
-  dither: Float32Array;
+/** For each group of a row, where its changes start if the row is a tile's first. */
+function startsOf({ width, tileSide, grades }: SturdyPlan, gradeRow: number): Int32Array {
+  const starts = new Int32Array(Math.ceil(width / GROUP));
+  const row = grades.values.subarray(gradeRow * grades.width);
+  const perGroup = grades.width / starts.length;
+  const perGrade = tileSide * (tileSide + GROUP);
+  for (let group = 0, count = starts.length; group < count; group++) {
+    starts[group] = row[((group + 0.5) * perGroup) | 0] * perGrade + ((group * GROUP) % tileSide);
+  }
+  return starts;
 }
 
-// Steps that spread the thresholds evenly over any small patch, so that rounding adds only grain
-// too fine to see, and a pattern of less than one level is still there on average.
-const DITHER_PERIOD = 151;
-const DITHER_ACROSS = 114;
-const DITHER_DOWN = 114;
-
-export async function planSturdyMark(
-  { width, height }: Size,
-  overview: Raster,
-  payload: string,
-  breathe: Breathe
-): Promise<SturdyPlan> {
-  const strength = await strengthOf(overview, tileSideOf({ width, height }), breathe);
-  await breathe();
-  const tile = await drawWaves(wavesOf(payload), tileSideOf({ width, height }), breathe);
-  const dither = new Float32Array(width + DITHER_PERIOD).map(
-    (_, x) => (((x * DITHER_ACROSS) % DITHER_PERIOD) + 0.5) / DITHER_PERIOD
-  );
-  return { width, height, tile, strength, dither };
-}
-
-function repeatRow({ width, values }: Plane, row: number, out: Float32Array): void {
-  for (let x = 0; x < out.length; x += width) {
-    out.set(values.subarray(row * width, row * width + Math.min(width, out.length - x)), x);
+/** Most of a 12 MP photo's marking time goes here, hence twelve samples in three sums. */
+function markRgbRow(samples: Uint8ClampedArray, changes: Int8Array, starts: Int32Array): void {
+  const words = new Int32Array(samples.buffer);
+  for (let group = 0, at = 0, count = starts.length; group < count; group++, at += 3) {
+    const start = starts[group];
+    const second = changes[start + 1];
+    const third = changes[start + 2];
+    const a = words[at];
+    const b = words[at + 1];
+    const c = words[at + 2];
+    const markedA = a + changes[start] * 0x010101 + second * 0x01000000;
+    const markedB = b + second * 0x0101 + third * 0x01010000;
+    const markedC = c + third + changes[start + 3] * 0x01010100;
+    // A sample that overflows flips its top bit. Then the group is done a sample at a time.
+    if ((((a ^ markedA) | (b ^ markedB) | (c ^ markedC)) & ~0x7f7f7f7f) === 0) {
+      words[at] = markedA;
+      words[at + 1] = markedB;
+      words[at + 2] = markedC;
+      continue;
+    }
+    for (let from = start, to = 4 * at, end = to + 12; to < end; from++, to += 3) {
+      const change = changes[from];
+      if (change === 0) continue;
+      samples[to] += change;
+      samples[to + 1] += change;
+      samples[to + 2] += change;
+    }
   }
 }
 
-function stretchRow({ width, values }: Plane, row: number, out: Float32Array): void {
-  const step = width / out.length;
-  for (let x = 0, from = row * width + step / 2, end = out.length; x < end; x++, from += step) {
-    out[x] = values[from | 0];
-  }
-}
-
-function markRow(
-  samples: Uint8ClampedArray,
-  channels: number,
-  pattern: Float32Array,
-  strengths: Float32Array,
-  dither: Float32Array
-): void {
-  for (let x = 0, width = pattern.length; x < width; x++) {
-    const change = ((pattern[x] * strengths[x] + dither[x] + 64) | 0) - 64;
-    if (change === 0) continue;
-    const at = x * channels;
-    if (channels === 4 && samples[at + 3] === 0) continue;
-    samples[at] += change;
-    samples[at + 1] += change;
-    samples[at + 2] += change;
+function markRgbaRow(samples: Uint8ClampedArray, changes: Int8Array, starts: Int32Array): void {
+  for (let group = 0, to = 0, count = starts.length; group < count; group++) {
+    for (let from = starts[group], end = to + 16; to < end; from++, to += 4) {
+      const change = changes[from];
+      if (change === 0 || samples[to + 3] === 0) continue;
+      samples[to] += change;
+      samples[to + 1] += change;
+      samples[to + 2] += change;
+    }
   }
 }
 
 export function writeSturdyMark(plan: SturdyPlan, band: Raster, top: number): void {
-  const { tile, strength, dither } = plan;
+  const { tileSide, changes, grades } = plan;
   const { data, width, channels } = band;
-  const rowBytes = width * channels;
-  const pattern = new Float32Array(width);
-  const strengths = new Float32Array(width);
-  let stretched = -1;
-  for (let y = top; y < top + band.height; y++) {
-    const strengthRow = Math.floor(((y + 0.5) * strength.height) / plan.height);
-    if (strengthRow !== stretched) stretchRow(strength, (stretched = strengthRow), strengths);
-    repeatRow(tile, y % tile.height, pattern);
-    const row = new Uint8ClampedArray(
-      data.buffer,
-      data.byteOffset + (y - top) * rowBytes,
-      rowBytes
-    );
-    markRow(row, channels, pattern, strengths, dither.subarray((y * DITHER_DOWN) % DITHER_PERIOD));
+  const markRow = channels === 3 ? markRgbRow : markRgbaRow;
+  const gradeRowOf = (y: number): number => Math.floor(((y + 0.5) * grades.height) / plan.height);
+  // Each row is marked in this copy, which starts on a word and ends on a group.
+  const samples = new Uint8ClampedArray(Math.ceil(width / GROUP) * GROUP * channels);
+  const row = new Uint8Array(samples.buffer, 0, width * channels);
+  let starts = startsOf(plan, gradeRowOf(top));
+  for (let y = top, at = 0; y < top + band.height; y++, at += row.length) {
+    if (y > top && gradeRowOf(y) !== gradeRowOf(y - 1)) starts = startsOf(plan, gradeRowOf(y));
+    row.set(data.subarray(at, at + row.length));
+    markRow(samples, changes.subarray((y % tileSide) * (tileSide + GROUP)), starts);
+    data.set(row, at);
   }
 }
