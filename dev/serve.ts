@@ -45,7 +45,8 @@ async function serve(): Promise<void> {
   expo.once('exit', code => process.exit(code ?? 0));
   process.once('exit', () => expo.kill());
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
-  await warmUp(`http://${LOOPBACK}:${port}`);
+  // Node gives up on a request after five minutes, but a slow computer's Metro goes on.
+  await warmUp(`http://${LOOPBACK}:${port}`).catch(() => undefined);
   console.log(`\nStillseal is ready at http://localhost:${port}`);
   console.log('Photos to try it on are in dev/samples/.');
 }

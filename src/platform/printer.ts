@@ -5,7 +5,7 @@ import { PAPER } from '@/types/services';
 import type { Printer } from '@/types/services';
 import { claimByMoving } from './claim';
 
-/** The system's web view prints one page at a time. */
+/** expo-print takes one call at a time. */
 const queue = new Mutex();
 
 export const printer: Printer = {
