@@ -3,11 +3,11 @@ import type { Container } from '@/formats/container';
 import { LIMITS } from '@/formats/limits';
 import { unpack } from '@/formats/unpack';
 import type { TagChoice, TagName } from '@/lang/en/tags';
-import type { LocationState, Review, Tag } from '@/types/metadata';
+import type { LocationState, Review } from '@/types/metadata';
 import { arrange } from './arrange';
-import { interpret } from './interpret';
+import { interpret, type Interpretation } from './interpret';
 import { readBlock } from './readers';
-import { type Fact, type Reading, sized, unreadable } from './reading';
+import { type Reading, sized, unreadable } from './reading';
 
 const PLACES: TagName[] = ['Taken at', 'Destination', 'Place', 'City', 'Region', 'Country'];
 
