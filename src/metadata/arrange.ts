@@ -3,7 +3,7 @@ import { type Tag, TAG_GROUPS } from '@/types/metadata';
 import { isSamePosition } from './position';
 import type { Fact } from './reading';
 import { tidy } from './text';
-import { BUNDLED, LISTS } from './vocabulary';
+import { COUNTED, LISTS } from './vocabulary';
 
 /** Rows under one name of ours, and rows under the file's own names. The rest are counted. */
 const MOST_OF_A_NAME = 20;
@@ -17,7 +17,7 @@ const MOST_COMPARED = 200;
 export const RARE_NAME: TagName = 'Other field';
 export const RARE_SEPARATOR = ': ';
 
-const DATES: readonly TagName[] = TAG_NAMES.date;
+export const DATES: readonly TagName[] = TAG_NAMES.date;
 
 function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
@@ -52,6 +52,12 @@ function withoutEchoes(facts: Fact[]): Fact[] {
   );
 }
 
+function rowsOf(name: TagName, values: string[]): string[] {
+  const { length } = values;
+  if (length && COUNTED.includes(name)) return [`${length} field${length > 1 ? 's' : ''}`];
+  return length && LISTS.includes(name) ? [values.join(', ')] : values;
+}
+
 /** Each thing once, by group, and the riskiest first. */
 export function arrange(facts: Fact[], rare: Tag[]): Tag[] {
   const factsByName = groupBy(withoutEchoes(facts), ([name]) => name);
@@ -65,8 +71,7 @@ export function arrange(facts: Fact[], rare: Tag[]): Tag[] {
   const tags = TAG_GROUPS.flatMap(group => [
     ...TAG_NAMES[group].flatMap((name): Tag[] => {
       const values = withoutRepeats(name, factsByName.get(name)?.map(([, value]) => value) ?? []);
-      const isOneRow = values.length && (LISTS.includes(name) || BUNDLED.includes(name));
-      const rows = isOneRow ? [values.join(LISTS.includes(name) ? ', ' : ' · ')] : values;
+      const rows = rowsOf(name, values);
       unlisted += rows.splice(MOST_OF_A_NAME).length;
       return rows.map(value => ({ group, name, value: tidy(value) }));
     }),

@@ -2,8 +2,8 @@ import type { Tag } from '@/types/metadata';
 import { degreesOf, formatPosition, writtenPosition } from './position';
 import type { Fact, Field } from './reading';
 import { splitWords, tidy } from './text';
-import { numbersIn, plain } from './values';
-import { BUNDLED, FORMATS, guessGroup, localName, nameFor, squash } from './vocabulary';
+import { FORMATS, numbersIn, plain } from './values';
+import { COUNTED, guessGroup, localName, nameFor, PLACES, squash } from './vocabulary';
 
 // From one block's fields to what the review says.
 
@@ -30,6 +30,13 @@ const TIMES = new Map([
   ['datecreated', 'timecreated'],
   ['digitalcreationdate', 'digitalcreationtime']
 ]);
+
+/** Cameras fill the fields that they have no value for with dashes, or zeros over zero. */
+const NO_VALUE = /^([- ,]|NaN)*$/;
+const NO_PLACE = /^([\d. ]*|true|false|on|off|none|null|unknown)$/i;
+/** Numbers, digests, media types and the words that standards fix: anything but free text. */
+const CODE =
+  /^([-+\d.,;/ a-f]|NaN)*$|^(true|false|R98|Primary|GainMap|MotionPhoto|Face|pixel|normalized|(image|video)?\/[-\w.]+)$/i;
 
 /** The value of another field of the same structure. */
 type Sibling = (id: string) => string | undefined;
@@ -88,15 +95,15 @@ export function interpret(given: Field[]): Interpretation {
       ]);
       continue;
     }
-    // Cameras fill the fields that they have no value for with dashes or zeros over zero.
-    if (QUALIFIER.test(id) || /^([- ,]|NaN)*$/.test(raw)) continue;
+    if (QUALIFIER.test(id) || NO_VALUE.test(raw)) continue;
     const name = nameFor(key);
-    if (!name) {
+    const isCounted = !!name && COUNTED.includes(name);
+    if (isCounted && CODE.test(raw)) {
+      result.facts.push([name, `${id} ${turn}`]);
+    } else if (!name || isCounted || (PLACES.includes(name) && NO_PLACE.test(raw))) {
       const words = tidy(splitWords(localName(key) || key), LONGEST_NAME);
       if (words) result.rare.push({ group: guessGroup(key), name: words, value: plain(raw) });
       else result.facts.push(['Hidden text', raw]);
-    } else if (BUNDLED.includes(name)) {
-      result.facts.push([name, `${localName(key)} ${plain(raw)}`]);
     } else {
       const value = qualified(id, raw, sibling);
       result.facts.push([name, value && (FORMATS[name]?.(value) ?? value)]);

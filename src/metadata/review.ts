@@ -8,8 +8,7 @@ import { arrange } from './arrange';
 import { interpret, type Interpretation } from './interpret';
 import { readBlock } from './readers';
 import { type Reading, sized, unreadable } from './reading';
-
-const PLACES: TagName[] = ['Taken at', 'Destination', 'Place', 'City', 'Region', 'Country'];
+import { PLACES } from './vocabulary';
 
 /** A tag that cannot be parsed never stops a clean. */
 async function tryReading(block: Block): Promise<Reading> {
@@ -71,7 +70,7 @@ export async function reviewContainer(container: Container): Promise<Review> {
   const lists = (...names: TagName[]): boolean => facts.some(([name]) => names.includes(name));
 
   let location: LocationState = visits.some(visit => visit.opaque) ? 'unreadable' : 'none';
-  if (lists(...PLACES)) {
+  if (lists('Taken at', 'Destination', ...PLACES)) {
     location = 'found';
   } else if (meanings.some(meaning => meaning.hasGpsFields) && !lists('Unreadable data')) {
     location = 'blank';

@@ -1,7 +1,6 @@
 import { firstMatch } from '@/formats/rules';
 import type { TagName } from '@/lang/en/tags';
 import type { TagGroup } from '@/types/metadata';
-import { choice, date, exposure, flash, type Format, measure } from './values';
 
 /** The names that EXIF, XMP, IPTC, PNG, C2PA and video have for each thing that we name. */
 const KEYS: Partial<Record<TagName, string>> = {
@@ -63,7 +62,7 @@ const KEYS: Partial<Record<TagName, string>> = {
     DocumentName FilePath`,
   'Device or computer': 'HostComputer',
   Software: `Software CreatorTool ProcessingSoftware OriginatingProgram SoftwareAgent
-    ClaimGenerator`,
+    ClaimGenerator xmptk xaptk`,
   Firmware: 'Firmware',
   'Editing history': 'ImageHistory History Action',
 
@@ -88,7 +87,7 @@ const KEYS: Partial<Record<TagName, string>> = {
     Compression PhotometricInterpretation SamplesPerPixel PlanarConfiguration TileWidth TileLength
     SubSecTime SubSecTimeOriginal SubSecTimeDigitized NativeDigest LegacyIPTCDigest HasExtendedXMP
     ApplicationRecordVersion Format PrintIM Padding OffsetSchema ExifOffset GPSInfo GPSVersionID
-    GPSMapDatum GPSStatus GPSMeasureMode GPSDifferential GPSDOP GPSSatellites xmptk xaptk
+    GPSMapDatum GPSStatus GPSMeasureMode GPSDifferential GPSDOP GPSSatellites
     ImageWidth ImageHeight ImageLength ExifImageWidth ExifImageHeight ExifImageLength
     PixelXDimension PixelYDimension XResolution YResolution ProgramVersion`
 };
@@ -102,9 +101,9 @@ const STRUCTURES: [RegExp, TagName][] = [
   [/^(crs|crss|darktable):(?!RawFileName)/, 'Editing settings']
 ];
 
-/** Structures whose remaining fields are shown together, in one row. */
+/** Structures whose remaining fields are shown together. */
 const BUNDLES: [RegExp, TagName][] = [
-  [/:Region(s|Info)\//, 'Marked areas'],
+  [/:Region(s|Info)\//, 'Face positions'],
   [/:(DerivedFrom|Ingredients|Pantry|DocumentAncestors)/, 'Source files'],
   [/^c2pa\//, 'Details in the credentials'],
   [/Camera:(MotionPhoto|MicroVideo)|^G(Depth|Image|Focus|Audio):/, 'Format details'],
@@ -112,76 +111,28 @@ const BUNDLES: [RegExp, TagName][] = [
   [/:History\/|^(G?Container|hdrgm|apdi|HDRGainMap|thumbnail):/, 'Format details']
 ];
 
-/** Rows that gather several values. In the bundled ones, each value follows its own name. */
+/** The names that make a photo's location `found`, besides coordinates. */
+export const PLACES: TagName[] = ['Place', 'City', 'Region', 'Country'];
+
+/** Rows that gather their values. */
 export const LISTS: TagName[] = [
   'People named',
   'Keywords',
   'Contact details',
   'Editing history',
+  'Source files',
   'Unique ID',
   'Country'
 ];
-export const BUNDLED: TagName[] = ['Editing settings', ...BUNDLES.map(([, name]) => name)];
 
-const level = choice('Normal', 'Low', 'High');
-
-export const FORMATS: Partial<Record<TagName, Format>> = {
-  Altitude: measure('', ' m'),
-  'Height above take-off': measure('', ' m'),
-  'Camera direction': measure('', '°', 0),
-  'Direction of travel': measure('', '°', 0),
-  Speed: measure('', ' km/h'),
-  'Position accuracy': measure('± ', ' m', 0),
-  Exposure: exposure,
-  Aperture: measure('f/', ''),
-  'Focal length': measure('', ' mm'),
-  'Focal length, full frame': measure('', ' mm'),
-  'Digital zoom': measure('', '×'),
-  'Distance to subject': measure('', ' m', 2),
-  'Exposure correction': raw => measure('', ' EV')(raw) || '0 EV',
-  Flash: flash,
-  'Shooting mode': choice(
-    'Unknown',
-    'Manual',
-    'Program',
-    'Aperture priority',
-    'Shutter priority',
-    'Creative',
-    'Action',
-    'Portrait',
-    'Landscape'
-  ),
-  'Exposure mode': choice('Automatic', 'Manual', 'Bracketed'),
-  'Scene mode': choice('Standard', 'Landscape', 'Portrait', 'Night'),
-  'Light metering': choice(
-    'Unknown',
-    'Average',
-    'Centre-weighted',
-    'Spot',
-    'Multi-spot',
-    'Multi-zone',
-    'Partial'
-  ),
-  'White balance': choice('Automatic', 'Manual'),
-  Contrast: level,
-  Saturation: level,
-  Sharpness: level,
-  'Taken on': date,
-  'GPS time (UTC)': date,
-  'Created on': date,
-  'Changed on': date,
-  Orientation: choice(
-    'Unknown',
-    'Upright',
-    'Mirrored',
-    'Upside down',
-    'Upside down and mirrored',
-    'Mirrored and turned left',
-    'Turned right',
-    'Mirrored and turned right',
-    'Turned left'
-  )
-};
+/** Rows that only count their fields, whose numbers and codes would tell a sharer nothing. */
+export const COUNTED: TagName[] = [
+  'Other camera settings',
+  'Details in the credentials',
+  'Editing settings',
+  'Face positions',
+  'Format details'
+];
 
 /** Lower case and letters and digits only, so that `Creation Time` and `creation_time` meet. */
 export const squash = (key: string): string => key.toLowerCase().replace(/[^a-z\d]/g, '');
@@ -210,7 +161,10 @@ export function nameFor(key: string): TagName | undefined {
 const GROUP_HINTS: [RegExp, TagGroup][] = [
   [/GPS|Gps|:Location(Created|Shown)\//, 'location'],
   [/Date|date$|Time(?!stampUs)|timestamp/, 'date'],
-  [/Software|Version|Application|Program|^(xmpMM|GIMP|digiKam):/, 'software'],
+  [
+    /Software|Version|Application|Program|^(xmpMM|crs|crss|darktable|GIMP|digiKam):|^c2pa\//,
+    'software'
+  ],
   [/Camera|Lens|Exposure|Focus|Sensor|^(exif|exifEX|aux|drone-\w+):/, 'camera']
 ];
 

@@ -91,7 +91,7 @@ export const TAG_NAMES = {
     'Keywords',
     'Instructions',
     'Unique ID',
-    'Marked areas',
+    'Face positions',
     'Depth map',
     'Subject mask',
     'HDR gain map',
@@ -155,4 +155,6 @@ export interface TagWords {
   choices: Record<TagChoice, string>;
   decimalMark: string;
   west: string;
+  /** The singular, which takes an s. */
+  field: string;
 }

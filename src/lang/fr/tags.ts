@@ -82,7 +82,7 @@ export const tags: TagWords = {
     Keywords: 'Mots-clés',
     Instructions: 'Instructions',
     'Unique ID': 'Identifiant unique',
-    'Marked areas': 'Zones repérées',
+    'Face positions': 'Position des visages',
     'Depth map': 'Carte de profondeur',
     'Subject mask': 'Masque du sujet',
     'HDR gain map': 'Carte de gain HDR',
@@ -136,5 +136,6 @@ export const tags: TagWords = {
     'Mirrored and turned left': 'En miroir et tournée à gauche'
   },
   decimalMark: ',',
-  west: 'O'
+  west: 'O',
+  field: 'champ'
 };

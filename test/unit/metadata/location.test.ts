@@ -193,7 +193,12 @@ test('what could hold a position and was not understood is unreadable, not reass
 test('words that only sound like a place raise no alarm', () =>
   assertState('none', [
     withExif({ exif: { 0xa214: { type: 3, count: 2, bytes: [0, 9, 0, 9] } } }),
-    withXmp({ 'photoshop:City': '', 'exif:SubjectLocation': '9 9' }),
+    withXmp({
+      'photoshop:City': '',
+      'app:State': 0,
+      'app:Location': 'off',
+      'exif:SubjectLocation': '9 9'
+    }),
     withXmp({}, '<Iptc4xmpCore:CreatorContactInfo Iptc4xmpCore:CiAdrCity="Testville"/>'),
     pngWith(chunks.text('parameters', 'a city, location: forest, flat 0.75, long 1.25')),
     join(JPEG, zeros(4000))

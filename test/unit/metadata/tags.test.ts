@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatBytes } from '@/lang/units';
+import { formatBytes, formatDate } from '@/lang/units';
 import {
   c2pa,
   cbor,
@@ -167,7 +167,7 @@ test('a PNG’s prompt, time and own keywords are listed', async () => {
     chunk('tIME', u16(2026), [8, 14, 20, 21, 7])
   );
   assert.deepEqual(await shownIn(file), {
-    'Changed on': ['2026-08-14 20:21:07 UTC'],
+    'Changed on': [`${formatDate('2026-08-14', 'en', 'utcDay')}, 20:21:07 UTC`],
     'Generator prompt': ['a duck Steps: 20'],
     'Gimbal yaw degree': ['-127.1']
   });

@@ -6,7 +6,7 @@ import { join, zeros } from '../../support/containers/bytes';
 import { chunks } from '../../support/containers/png';
 import { reviewed } from '../../support/containers/reading';
 import { gpsAt, TAG } from '../../support/containers/tags';
-import { pngWith, withExif } from './files';
+import { pngWith, withExif, withXmp } from './files';
 
 test('names, our own words, units and decimals are French in French', async () => {
   const photo = withExif({
@@ -43,5 +43,23 @@ test('a stored tag shows without its value, and under a name from another releas
   assert.deepEqual(tagWords({ name: 'constructor', value: 'x' }, 'fr'), {
     name: 'constructor',
     value: 'x'
+  });
+});
+
+test('a date is worded, but never moved to this device’s time zone or corrected', () => {
+  const inFrench = (value: string) => tagWords({ name: 'Taken on', value }, 'fr').value;
+  assert.equal(inFrench('2026-08-14 23:59:07 -11:00'), '14 août 2026, 23:59:07 -11:00');
+  assert.deepEqual(['2026-02-31', '14.08.2026'].map(inFrench), ['2026-02-31', '14.08.2026']);
+});
+
+test('technical numbers are only counted, while free text among them gets a row', async () => {
+  const photo = withXmp({
+    'tiff:XResolution': '72/1',
+    'dc:format': 'image/jpeg',
+    'exif:ExifVersion': 'Studio A'
+  });
+  assert.deepEqual((await reviewed(photo, 'fr')).shown, {
+    'Exif version': ['Studio A'],
+    'Détails du format': ['2 champs']
   });
 });
