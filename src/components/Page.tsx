@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native';
@@ -20,6 +21,8 @@ export function Page({ children, footer, tab }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext);
+  // A tab bar already keeps clear of the home bar.
+  const homeBar = useContext(BottomTabBarHeightContext) ? 0 : insets.bottom;
   const scroller = useRef<ScrollView>(null);
   const column = useRef<View>(null);
 
@@ -45,15 +48,12 @@ export function Page({ children, footer, tab }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolled}
       >
-        <View
-          ref={column}
-          style={[styles.column, !footer && !tab && { marginBottom: insets.bottom }]}
-        >
+        <View ref={column} style={[styles.column, !footer && { marginBottom: homeBar }]}>
           {children}
         </View>
       </ScrollView>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.footer, { paddingBottom: homeBar }]}>
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"

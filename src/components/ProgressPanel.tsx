@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { themed, useWords } from '@/contexts/DisplayContext';
@@ -7,6 +7,9 @@ import { space } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useAnnouncement } from './useAnnouncement';
+
+/** Cancel appears where the button that started the job was, so it waits out a double tap. */
+const DOUBLE_TAP_MS = 500;
 
 interface Props {
   action: Pick<LongAction, 'progress' | 'stopping' | 'cancel'>;
@@ -24,6 +27,11 @@ export function ProgressPanel({
   const stage = progress ? words.progress.stages[progress.stage] : words.progress.starting;
   const status = stopping ? words.progress.stopping : (label ?? stage);
   useAnnouncement(status);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   // Reanimated jumps to the end by itself when the system asks for reduced motion.
   const filled = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }), [percent]);
   return (
@@ -47,7 +55,12 @@ export function ProgressPanel({
       >
         <Animated.View style={[styles.bar, filled]} />
       </View>
-      <Button kind="tinted" label={words.common.cancel} disabled={stopping} onPress={cancel} />
+      <Button
+        kind="tinted"
+        label={words.common.cancel}
+        disabled={stopping || !armed}
+        onPress={cancel}
+      />
     </View>
   );
 }

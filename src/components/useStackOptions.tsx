@@ -21,7 +21,12 @@ export function useStackOptions(ground: 'page' | 'groupedPage'): NativeStackNavi
     headerShadowVisible: false,
     headerBackVisible: false,
     headerTitleAlign: 'center',
-    headerTitleStyle: { fontSize: 17, fontWeight: '600', color: palette.text },
+    headerTitleStyle: {
+      fontFamily: 'System',
+      fontSize: 17,
+      fontWeight: '600',
+      color: palette.text
+    },
     headerLeft: () => <BackButton />
   };
 }

@@ -38,13 +38,19 @@ export const useChanging = (): Changing => useProvided(ChangingContext);
 
 export function useEntry(id: string): Loaded<ArchiveEntry> {
   const { archive } = useServices();
+  const changing = useChanging();
   const snapshot = useProvided(SnapshotContext);
   return useLoaded(
     useCallback(async () => {
-      const listed = snapshot.listing.records.some(record => record.id === id);
-      const entry = listed ? await archive.get(id) : null;
-      if (!entry) throw new Problem('record-missing');
-      return entry;
-    }, [archive, id, snapshot])
+      try {
+        const entry = await archive.get(id);
+        if (!entry) throw new Problem('record-missing');
+        return entry;
+      } catch (error) {
+        // Reading is how the store finds out that a listed record is damaged or gone.
+        if ((await archive.list()) !== snapshot.listing) await changing(Promise.resolve());
+        throw error;
+      }
+    }, [archive, changing, id, snapshot])
   );
 }

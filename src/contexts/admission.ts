@@ -1,6 +1,6 @@
 import { MAX_PHOTOS, runEach, type Settled } from '@/jobs/batch';
 import { claim, discard, examine } from '@/jobs/intake';
-import type { JobKind, Run } from '@/types/job';
+import type { Intake, JobKind, Photo, Run } from '@/types/job';
 import { Problem } from '@/types/problem';
 import type { JobServices, PickedFile } from '@/types/services';
 import type { JobStep, Refusal } from './jobBoard';
@@ -34,7 +34,11 @@ export async function admit(
     if (received.intakes.length > MAX_PHOTOS) throw new Problem('too-many-photos');
     let next: JobStep = { ...received, step: 'verify' };
     if (kind !== 'verify') {
-      const read = sortOut(await runEach(received.intakes, one => examine(services, one), run));
+      const readOne = (intake: Intake, { onProgress }: Run): Promise<Photo> => {
+        onProgress?.({ stage: 'decode', fraction: 0 });
+        return examine(services, intake);
+      };
+      const read = sortOut(await runEach(received.intakes, readOne, run));
       const refused = [...received.refused, ...read.refused];
       next = { step: kind === 'clean' ? 'review' : 'protect', intakes: read.values, refused };
     }

@@ -17,19 +17,25 @@ export const formatSize = ({ width, height }: Size): string => `${width} × ${he
 
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const DATE_STYLES = {
-  moment: { ...DAY, hour: '2-digit', minute: '2-digit' },
+  moment: { ...DAY, hour: 'numeric', minute: '2-digit' },
   utcDay: { ...DAY, timeZone: 'UTC' },
-  clock: { hour: '2-digit', minute: '2-digit', second: '2-digit' }
+  clock: { hour: 'numeric', minute: '2-digit', second: '2-digit' }
 } as const;
 
 /** Making a formatter is a slow native call on Hermes, and a list needs one for every row. */
 const formatters: Record<string, Intl.DateTimeFormat> = {};
+
+/** The phone's own regional form, such as en-GB, when it is one of this language. */
+function localeOf(language: Language): string {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+  return locale.startsWith(language) ? locale : language;
+}
 
 export function formatDate(
   date: string | Date,
   language: Language,
   style: keyof typeof DATE_STYLES = 'moment'
 ): string {
-  formatters[language + style] ??= new Intl.DateTimeFormat(language, DATE_STYLES[style]);
+  formatters[language + style] ??= new Intl.DateTimeFormat(localeOf(language), DATE_STYLES[style]);
   return formatters[language + style].format(new Date(date));
 }

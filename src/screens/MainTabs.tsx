@@ -23,7 +23,7 @@ export default function MainTabs(): ReactElement {
         sceneStyle: { backgroundColor: palette.page },
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.muted,
-        tabBarLabelStyle: typography.label,
+        tabBarLabelStyle: { ...typography.label, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,

@@ -1,7 +1,9 @@
+import assert from 'node:assert/strict';
+import type { TestContext } from 'node:test';
 import { dictionaries } from '@/lang';
 import type { JobKind } from '@/types/job';
 import type { Language } from '@/types/settings';
-import type { App, TestFile } from './support';
+import { setUpDriver, type App, type AppOptions, type TestFile } from './support';
 
 type Role = Parameters<App['page']['getByRole']>[0];
 
@@ -18,22 +20,25 @@ export function userOf(app: App, language: Language = 'en') {
   const see = (wanted: string | RegExp) => text(wanted).first().waitFor();
   const type = (label: string, typed: string) => control('textbox', label).fill(typed);
 
+  const start = (kind: JobKind) => tap(`${words.kinds[kind].title} ${words.kinds[kind].hint}`);
+
   async function pick(
     kind: JobKind,
     files: TestFile | TestFile[],
     source: 'library' | 'files' = 'library'
   ) {
-    await tap(words.kinds[kind].title);
+    await start(kind);
     await app.choose(files, () => tap(words.importing[source]));
   }
 
-  return {
+  const user = {
     words,
     control,
     text,
     tap,
     see,
     type,
+    start,
     pick,
     back: () => tap(words.common.back),
     toggle: (name: string) => tap(name, 'switch'),
@@ -56,6 +61,22 @@ export function userOf(app: App, language: Language = 'en') {
       await see(words.result.protected);
     },
 
+    /** From Home and back. Gives the protected file. */
+    async protectAndLeave(file: TestFile) {
+      await user.protect(file);
+      const output = await user.share();
+      await user.back();
+      return output;
+    },
+
+    /** A job's folder goes just after its screen does. */
+    async untilNoPrivateCopy() {
+      for (let tries = 0; tries < 100 && (await app.files.list('work')).length; tries++) {
+        await page.waitForTimeout(100);
+      }
+      assert.deepEqual(await app.files.list('work'), []);
+    },
+
     /** From the Settings tab. */
     async eraseAll() {
       await tap(words.settings.erase);
@@ -71,6 +92,32 @@ export function userOf(app: App, language: Language = 'en') {
         return Promise.all(records.map(({ id }) => stillseal.archive.get(id)));
       })
   };
+  return user;
 }
 
 export type User = ReturnType<typeof userOf>;
+
+/** For the top of a test file. Each test gets a fresh install, and fails on any console warning. */
+export function setUpUsers() {
+  const open = setUpDriver();
+  return async (t: TestContext, options: AppOptions & { locale?: Language } = {}) => {
+    const app = await open(t, options);
+    t.after(() => assert.deepEqual(app.errors, []));
+    return { app, user: userOf(app, options.locale) };
+  };
+}
+
+/** Stalls a banded job at its first band, until the returned function is called. */
+export async function holdWrites({ page }: App) {
+  const gate = await page.evaluateHandle(() => {
+    const { files } = stillseal;
+    const { append } = files;
+    const opened = Promise.withResolvers<void>();
+    files.append = async (path, bytes) => {
+      if (path.includes('/scratch/')) await opened.promise;
+      return append.call(files, path, bytes);
+    };
+    return opened;
+  });
+  return () => gate.evaluate(opened => opened.resolve());
+}

@@ -142,6 +142,7 @@ export const app = {
     nothing: 'There is no record to export yet.',
     exported: (amount: number) => `${count(amount, 'record')} packed`,
     withoutImage: (amount: number) => `${amount} without a full-size image.`,
+    unreadable: (amount: number) => `${count(amount, 'unreadable record')} stayed on this phone.`,
     to: 'On the new phone',
     importHint:
       'Every record and image is checked first. Records that are already here are not added twice.',

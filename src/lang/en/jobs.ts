@@ -87,7 +87,7 @@ export const jobs = {
     keeps: 'The metadata will stay in the file',
     keepsLocation: 'The location will stay in the file',
     keepsAdvice:
-      'Any location is kept, then the camera and its serial number, dates, names, captions and the embedded thumbnail.',
+      'This keeps any location, the camera and its serial number, dates, names, captions and the embedded thumbnail.',
     watermark: 'Embed watermark',
     watermarkHint: 'Invisible, and made to outlast messengers, crops and screenshots.',
     fingerprint: 'Fingerprint',
@@ -160,6 +160,10 @@ export const jobs = {
       meaning:
         'No watermark could be read, and no finished file in your archive has this fingerprint.'
     },
+    noneAdvice: 'If the photo is a small part of a screenshot, crop to it and try again.',
+    another: 'Verify another',
+    enlarge: (picture: string) => `${picture}, enlarge`,
+    originalBadge: 'Your original',
     original: 'This is the original of one of your records',
     originalAdvice: 'It is the file as it was before Stillseal, with any metadata that it had.',
     ownerKnown: 'Owner text that matches the watermark',

@@ -143,6 +143,7 @@ export const app: typeof english = {
     nothing: 'Il n’y a pas encore de fiche à exporter.',
     exported: amount => count(amount, 'fiche préparée'),
     withoutImage: amount => `${amount} sans image en taille réelle.`,
+    unreadable: amount => `${count(amount, 'fiche illisible restée')} sur ce téléphone.`,
     to: 'Sur le nouveau téléphone',
     importHint:
       'Chaque fiche et chaque image est d’abord contrôlée. Aucune fiche n’est ajoutée deux fois.',

@@ -170,6 +170,11 @@ export const jobs: typeof english = {
       meaning:
         'Aucun filigrane n’a pu être lu, et aucun fichier final de votre archive n’a cette empreinte.'
     },
+    noneAdvice:
+      'Si la photo n’est qu’une petite partie d’une capture d’écran, recadrez-la et réessayez.',
+    another: 'Vérifier une autre photo',
+    enlarge: picture => `${picture}, agrandir`,
+    originalBadge: 'Votre original',
     original: 'C’est l’original de l’une de vos fiches',
     originalAdvice:
       'C’est le fichier tel qu’il était avant Stillseal, avec ses éventuelles métadonnées.',

@@ -19,12 +19,7 @@ export function JobCards({ onChoose }: { onChoose(kind: JobKind): void }): React
   return (
     <View style={styles.cards}>
       {JOB_KINDS.map(kind => (
-        <Tappable
-          key={kind}
-          aria-label={kinds[kind].title}
-          accessibilityHint={kinds[kind].hint}
-          onPress={() => onChoose(kind)}
-        >
+        <Tappable key={kind} onPress={() => onChoose(kind)}>
           <Card style={styles.card}>
             <RoundIcon icon={JOB_ICONS[kind]} tone="primary" size={56} />
             <View style={styles.words}>

@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { RowGroup, ToggleRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
@@ -19,6 +18,7 @@ import { ChosenPhotos } from './ChosenPhotos';
 import { NothingChosen } from './Import';
 import { JOB_ICONS } from './JobCards';
 import { JobFooter } from './JobFooter';
+import { MarkedNotice } from './MarkedNotice';
 import { ManyPhotosHero, PhotoHero } from './PhotosHero';
 import { LocationSection, TagSections } from './TagSections';
 
@@ -77,13 +77,7 @@ function Review({ chosen }: { chosen: Chosen<Photo> }): ReactElement {
         <UnturnedHero photo={lone} />
       )}
       {lone && <LocationSection review={lone.review} />}
-      {marked > 0 && (
-        <Notice
-          tone="caution"
-          title={lone ? review.marked : review.markedMany(marked)}
-          advice={review.markedAdvice}
-        />
-      )}
+      <MarkedNotice marked={marked} total={photos.length} />
       <Section bare title={review.options} icon="options-outline">
         <RowGroup>
           <ToggleRow

@@ -17,6 +17,7 @@ import { RecordPage } from '../record/RecordDetail';
 import { RecordFacts } from '../record/RecordFacts';
 import { RoutedEntry } from '../record/RoutedEntry';
 import { SaveAndShare } from '../record/SaveAndShare';
+import { EarlierMarksNotice } from './MarkedNotice';
 
 export default function Result(): ReactElement {
   return <RoutedEntry page={ResultPage} />;
@@ -25,16 +26,30 @@ export default function Result(): ReactElement {
 function ResultPage({ entry }: { entry: ArchiveEntry }): ReactElement {
   const { result, report } = useWords();
   const language = useLanguage();
-  const { record, steps, inspection } = entry;
+  const { record, steps, inspection, removedTags } = entry;
   if (record.status !== 'done') return <RecordPage entry={entry} />;
 
+  const groups = new Set(removedTags.map(tag => report.groups[tag.group]));
+  const removed = [...groups].join(', ');
   const facts = [
     formatSize(record),
     record.outputFormat.toUpperCase(),
     formatBytes(record.bytes, language)
   ];
   return (
-    <Page footer={<SaveAndShare records={[record]} />}>
+    <Page
+      footer={
+        <>
+          <SaveAndShare records={[record]} />
+          <Button
+            kind="plain"
+            icon="archive-outline"
+            label={result.openRecord}
+            onPress={() => router.replace(`/record/${record.id}`)}
+          />
+        </>
+      }
+    >
       <Hero
         lead={<Picture path={record.thumbPath} size={record} />}
         title={
@@ -46,22 +61,25 @@ function ResultPage({ entry }: { entry: ArchiveEntry }): ReactElement {
       {steps.some(({ step, ok }) => step === 'watermark' && !ok) && (
         <Notice tone="caution" title={result.unmarked} advice={result.unmarkedAdvice} />
       )}
+      <EarlierMarksNotice records={[record]} />
       <TwoViews details={<RecordFacts entry={entry} />}>
         {inspection && <InspectionSection inspection={inspection} />}
         <FingerprintSection sha256={record.outputSha256} />
         <Section title={result.stepsDone} icon="list-outline">
           {steps.map(
             ({ id, step, ok }) =>
-              ok && <Line key={id} icon="checkmark-circle" tone="good" label={report.steps[step]} />
+              ok && (
+                <Line
+                  key={id}
+                  icon="checkmark-circle"
+                  tone="good"
+                  label={report.steps[step]}
+                  hint={step === 'strip' ? removed : undefined}
+                />
+              )
           )}
         </Section>
       </TwoViews>
-      <Button
-        kind="tinted"
-        icon="archive-outline"
-        label={result.openRecord}
-        onPress={() => router.replace(`/record/${record.id}`)}
-      />
     </Page>
   );
 }

@@ -13,6 +13,7 @@ import { useJobStep, useOpenStep } from '@/contexts/JobContext';
 import { verdictStep } from '@/contexts/usePhotoJob';
 import { formatBytes } from '@/lang/units';
 import { SaveAndShare } from '../record/SaveAndShare';
+import { EarlierMarksNotice } from './MarkedNotice';
 
 /** The end of a queue: a result for each photo. */
 export default function Results(): ReactElement {
@@ -40,6 +41,7 @@ export default function Results(): ReactElement {
         title={batch.finished[kind](done, done + refused.length)}
         text={refused.length ? batch.unfinished(refused.length) : undefined}
       />
+      <EarlierMarksNotice records={records} />
       <PhotoList refused={refused}>
         {records.map(record => (
           <PhotoRow

@@ -13,7 +13,10 @@ import { useLongAction } from '@/contexts/useLongAction';
 import { exportArchive } from '@/jobs/transfer/exportArchive';
 import { importArchive } from '@/jobs/transfer/importArchive';
 import { formatBytes } from '@/lang/units';
+import type { Tone } from '@/theme';
 import type { Run } from '@/types/job';
+
+type Outcome = Message & { tone: Tone };
 
 export default function Move(): ReactElement {
   const services = useServices();
@@ -23,31 +26,35 @@ export default function Move(): ReactElement {
   const { records } = useListing();
   const action = useLongAction();
   const [withImages, setWithImages] = useState(true);
-  const [outcome, setOutcome] = useState<Message>();
+  const [outcome, setOutcome] = useState<Outcome>();
   const imageBytes = records.reduce(
     (sum, record) => sum + (record.status === 'done' ? record.bytes : 0),
     0
   );
 
-  const start = (work: (run: Run) => Promise<Message | undefined>): void =>
+  const start = (work: (run: Run) => Promise<Outcome | undefined>): void =>
     action.start(async run => {
       setOutcome(undefined);
       setOutcome(await work(run));
     });
-  const pack = async (run: Run): Promise<Message> => {
+  const pack = async (run: Run): Promise<Outcome> => {
     const packed = await exportArchive(services, { withImages }, run);
-    const advice = packed.withoutImage ? move.withoutImage(packed.withoutImage) : undefined;
-    return { title: move.exported(packed.records), advice };
+    const leftBehind = [
+      ...(packed.unreadable ? [move.unreadable(packed.unreadable)] : []),
+      ...(withImages && packed.withoutImage ? [move.withoutImage(packed.withoutImage)] : [])
+    ];
+    const tone = leftBehind.length ? 'caution' : 'good';
+    return { tone, title: move.exported(packed.records), advice: leftBehind.join(' ') };
   };
-  const unpack = async (run: Run): Promise<Message | undefined> => {
+  const unpack = async (run: Run): Promise<Outcome | undefined> => {
     const pick = await services.picker.zip();
     if (!pick) return undefined;
     const { added, merged, unchanged } = await changing(importArchive(services, pick, run));
     const advice = merged + unchanged ? move.alreadyHere(merged, unchanged) : undefined;
-    return { title: move.imported(added), advice };
+    return { tone: 'good', title: move.imported(added), advice };
   };
 
-  let footer: ReactNode = outcome && <Notice tone="good" {...outcome} />;
+  let footer: ReactNode = outcome && <Notice {...outcome} />;
   if (action.problem) footer = <ProblemNotice problem={action.problem} />;
   if (action.busy) footer = <ProgressPanel action={action} />;
 

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
@@ -6,6 +6,8 @@ import { Picture } from '@/components/Picture';
 import { Badge, BadgeRow } from '@/components/Pills';
 import { Line } from '@/components/Rows';
 import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
 import { useWords } from '@/contexts/DisplayContext';
 import type { Checked } from '@/contexts/jobBoard';
 import { useServices } from '@/contexts/ServicesContext';
@@ -24,6 +26,8 @@ const EDIT_ICONS: Record<Edit, IconName> = {
   resaved: 'save-outline'
 };
 
+const ENLARGED_HEIGHT = 720;
+
 /** The checked file, with the record's picture beside it when there is one. */
 export function SideBySide({ intake, verdict }: Checked): ReactElement {
   const services = useServices();
@@ -34,6 +38,7 @@ export function SideBySide({ intake, verdict }: Checked): ReactElement {
       [intake, services]
     )
   );
+  const [enlarged, setEnlarged] = useState<string>();
   const record = verdict.record ?? verdict.originalOf;
   const areas = verdict.changes?.linedUp ? verdict.changes.areas : [];
   const pictures = [
@@ -44,10 +49,21 @@ export function SideBySide({ intake, verdict }: Checked): ReactElement {
     <View style={styles.pair}>
       {pictures.map(picture => (
         <View key={picture.label} style={styles.side}>
-          <Picture {...picture} maxHeight={record ? 300 : 160} />
+          <Tappable
+            aria-label={verify.enlarge(picture.label)}
+            onPress={() => setEnlarged(picture.label)}
+            style={styles.target}
+          >
+            <Picture {...picture} maxHeight={record ? 300 : 130} />
+          </Tappable>
           <AppText kind="label" ink="muted" centred aria-hidden>
             {picture.label}
           </AppText>
+          {enlarged === picture.label && (
+            <Sheet title={picture.label} onClose={() => setEnlarged(undefined)}>
+              <Picture {...picture} maxHeight={ENLARGED_HEIGHT} />
+            </Sheet>
+          )}
         </View>
       ))}
     </View>
@@ -86,5 +102,6 @@ export function WhatChanged({ changes }: { changes: Changes }): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  target: { justifyContent: 'center' },
   side: { flex: 1, gap: space.sm }
 });

@@ -13,7 +13,7 @@ import { TwoViews } from '@/components/TwoViews';
 import { useWords } from '@/contexts/DisplayContext';
 import { useJobStep } from '@/contexts/JobContext';
 import { formatSize } from '@/lang/units';
-import { NothingChosen } from '../job/Import';
+import { ImportButton, NothingChosen } from '../job/Import';
 import { FingerprintSection, WatermarkSection } from '../record/OutputSections';
 import { SideBySide, WhatChanged } from './Comparison';
 
@@ -44,12 +44,18 @@ export default function VerifyResult(): ReactElement {
   );
 
   return (
-    <Page>
+    <Page footer={<ImportButton job="verify" label={verify.another} replaces />}>
       <Hero
         lead={<RoundIcon {...look} />}
         title={report.checks[outcome]}
         text={verify[outcome].meaning}
-        badges={<Badge large {...look} label={verify[outcome].badge} />}
+        badges={
+          <Badge
+            large
+            {...look}
+            label={originalOf ? verify.originalBadge : verify[outcome].badge}
+          />
+        }
       />
       {originalOf && (
         <Notice tone="primary" title={verify.original} advice={verify.originalAdvice} />
@@ -77,6 +83,11 @@ export default function VerifyResult(): ReactElement {
               <AppText kind="small">{verify.ownerUnknown}</AppText>
             )}
           </Section>
+        )}
+        {!record && !mark && (
+          <AppText kind="small" ink="muted">
+            {verify.noneAdvice}
+          </AppText>
         )}
         {how && (
           <Section title={verify.how} icon="search-outline">
