@@ -10,6 +10,16 @@ export const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export const SCENE = photoLike({ width: 384, height: 288 });
 export const SMALL_SCENE = photoLike({ width: 96, height: 64 });
 
+export const CAMERA_TAGS = {
+  IFD0: { Make: 'Test Maker', Model: 'Test Camera 1' },
+  IFD3: {
+    GPSLatitudeRef: 'N',
+    GPSLatitude: '12/1 20/1 44/1',
+    GPSLongitudeRef: 'E',
+    GPSLongitude: '7/1 53/1 24/1'
+  }
+};
+
 /** As a camera would save it, with a made-up position. */
 export function cameraFile(
   raster: Raster,
@@ -18,15 +28,7 @@ export function cameraFile(
 ) {
   return sharpOf(raster)
     .withMetadata({ orientation })
-    .withExif({
-      IFD0: { Make: 'Test Maker', Model: 'Test Camera 1' },
-      IFD3: {
-        GPSLatitudeRef: 'N',
-        GPSLatitude: '12/1 20/1 44/1',
-        GPSLongitudeRef: 'E',
-        GPSLongitude: '7/1 53/1 24/1'
-      }
-    })
+    .withExif(CAMERA_TAGS)
     .toFormat(format, format === 'jpeg' ? { quality: 92 } : {})
     .toBuffer();
 }
