@@ -101,3 +101,9 @@ export function quantileOf(values: ArrayLike<number>, share: number): number {
   );
   return few.sort()[Math.floor((count - 1) * share)];
 }
+
+export function indexOfLargest(values: Float32Array): number {
+  let best = 0;
+  for (let i = 1, count = values.length; i < count; i++) if (values[i] > values[best]) best = i;
+  return best;
+}

@@ -29,8 +29,7 @@ export async function planMarks(
   const overview = await readView(source, wholeOf(source), size);
   await breathe();
   const sturdy = await planSturdyMark(source, overview, payload, breathe);
-  await breathe();
-  const fine = planFineMark(source, overview, payload);
+  const fine = await planFineMark(source, overview, payload, breathe);
   return {
     markBand(band, top) {
       // The fine mark goes last, as any later change to a sample would erase it.

@@ -46,7 +46,8 @@ function takeGroup(left: Plane, start: number): { box: Rect; excess: number } {
 }
 
 function addMerging(boxes: Rect[], box: Rect): Rect[] {
-  const near = boxes.find(other => areaOf(overlapOf(widened(box, GAP), other)) > 0);
+  const reach = widened(box, GAP);
+  const near = boxes.find(other => areaOf(overlapOf(reach, other)) > 0);
   if (!near) return [...boxes, box];
   const others = boxes.filter(other => other !== near);
   return addMerging(others, around(box, near));

@@ -58,7 +58,7 @@ export function toCopy({ x, y }: Point, { turn, scale, offset }: Placement): Poi
 function choicesOf(reading: Reading, copy: Size, stored: Size): Choices {
   if (reading.layer === 'fine') {
     const { payload, run } = reading;
-    const runs = placeRuns(stored, payload, () => true);
+    const runs = [...placeRuns(stored, payload, () => true)].filter(each => each !== null);
     const offsets = runs.map(({ x, y }) => ({ x: x - run.x, y: y - run.y }));
     return { turn: TURNS[0], scale: 1, offsets: [{ x: 0, y: 0 }, ...offsets] };
   }

@@ -1,3 +1,4 @@
+import type { Breathe } from '@/types/job';
 import type { Raster, Rect, Size } from '@/types/picture';
 import { bitsOfHex } from '../payload';
 import { columnOfBit, placeRuns, REPEATS, rowOfBit, RUN, SYNC } from './layout';
@@ -8,22 +9,37 @@ interface FinePlan {
   stamp: Uint8Array[];
 }
 
+function isOpaque(run: Rect, size: Size, { width, height, channels, data }: Raster): boolean {
+  if (channels === 3) return true;
+  const right = ((run.x + run.width) * width) / size.width;
+  const bottom = ((run.y + run.height) * height) / size.height;
+  for (let y = Math.floor((run.y * height) / size.height); y < bottom; y++) {
+    for (let x = Math.floor((run.x * width) / size.width); x < right; x++) {
+      // A resampler can round 255 down.
+      if (data[(y * width + x) * 4 + 3] < 254) return false;
+    }
+  }
+  return true;
+}
+
 /** `overview` is a reduced copy of the picture, which shows where it is opaque. */
-export function planFineMark(size: Size, overview: Raster, payload: string): FinePlan {
-  const isOpaque = (x: number, y: number): boolean => {
-    const column = Math.floor((x * overview.width) / size.width);
-    const row = Math.floor((y * overview.height) / size.height);
-    // A job makes alpha 254 opaque, and a resampler can round 255 down to it.
-    return overview.channels === 3 || overview.data[(row * overview.width + column) * 4 + 3] >= 254;
-  };
-  const suits = ({ x, y, width, height }: Rect): boolean =>
-    isOpaque(x, y) && isOpaque(x + width - 1, y + height - 1);
+export async function planFineMark(
+  size: Size,
+  overview: Raster,
+  payload: string,
+  breathe: Breathe
+): Promise<FinePlan> {
+  const runs: Rect[] = [];
+  for (const run of placeRuns(size, payload, slot => isOpaque(slot, size, overview))) {
+    if (run) runs.push(run);
+    await breathe();
+  }
   const repeated = bitsOfHex(payload).flatMap(bit => Array<number>(REPEATS).fill(bit));
   const stamp = Array.from({ length: RUN.height }, () => new Uint8Array(RUN.width));
   [...bitsOfHex(SYNC.toString(16)), ...repeated].forEach((bit, i) => {
     stamp[rowOfBit(i)][columnOfBit(i)] = bit;
   });
-  return { runs: placeRuns(size, payload, suits), stamp };
+  return { runs, stamp };
 }
 
 export function writeFineMark({ runs, stamp }: FinePlan, band: Raster, top: number): void {

@@ -1,6 +1,6 @@
 import type { Breathe } from '@/types/job';
 import { peakOffset, type Point, reverseOf, type Turn, turned, TURNS } from '../geometry';
-import { createPlane, type Plane } from '../plane';
+import { createPlane, indexOfLargest, type Plane } from '../plane';
 import { GENERATORS, STEPS } from './code';
 import { drawWaves, times, transform, type Wave } from './fourier';
 import { NOISE_POWER, noiseAt, PEAK_CAP, type Spectrum } from './spectrum';
@@ -40,8 +40,7 @@ function fold({ width, height, values }: Plane, side: number): Plane {
 }
 
 function peakOf({ values }: Plane): Point {
-  let best = 0;
-  for (let i = 1, count = values.length; i < count; i++) if (values[i] > values[best]) best = i;
+  const best = indexOfLargest(values);
   const column = best % SHIFTS;
   const row = Math.floor(best / SHIFTS);
   const near = (across: number, down: number): number =>

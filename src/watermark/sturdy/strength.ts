@@ -11,9 +11,8 @@ const FLOOR = 0.22;
 /** Over the tile's side: a small tile is grain rather than mottling, and JPEG takes more of it. */
 const FLOOR_FOR_GRAIN = 10;
 
-/** At the ends of the range half of the pattern is clipped away, and the eye sees least. */
-const BLACK_BOOST = 2;
-const WHITE_BOOST = 0.7;
+/** Added to the floor, as a share of it, in black and white, which clip half of the pattern. */
+const FOR_CLIPPING = 0.7;
 
 const PER_ACTIVITY = 0.4;
 const CEILING = 2.2;
@@ -51,10 +50,8 @@ const erode = (plane: Plane): Plane => erodeRowsIntoColumns(erodeRowsIntoColumns
 
 function wantedStrength(brightness: Plane, activity: Plane, tileSide: number): Plane {
   const floors = new Float32Array(256).map((_, level) => {
-    const nearBlack = clamp((20 - level) / 12, 0, 1);
-    const nearWhite = clamp((level - 251) / 3, 0, 1);
-    const boost = 1 + BLACK_BOOST * nearBlack + WHITE_BOOST * nearWhite;
-    return (FLOOR + FLOOR_FOR_GRAIN / tileSide) * boost;
+    const clipping = clamp((3 - Math.min(level, 255 - level)) / 2, 0, 1);
+    return (FLOOR + FLOOR_FOR_GRAIN / tileSide) * (1 + FOR_CLIPPING * clipping);
   });
   const levels = brightness.values;
   const values = activity.values.slice();

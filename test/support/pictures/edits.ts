@@ -47,9 +47,13 @@ function page(paper: string, ink: string) {
   );
 }
 
+let lightPage: Promise<Raster> | undefined;
+
 export async function screenshotOf(raster: Raster, { dark = false, width = SCREEN.width } = {}) {
   const shown = await resize(raster, Math.min(width / raster.width, SCREEN.height / raster.height));
-  const behind = await (dark ? page('#101114', '#e8e8e8') : page('#ffffff', '#202020'));
+  const behind = await (dark
+    ? page('#101114', '#e8e8e8')
+    : (lightPage ??= page('#ffffff', '#202020')));
   const left = Math.round((SCREEN.width - shown.width) * 0.8);
   return paste(behind, shown, left, Math.round((SCREEN.height - shown.height) * 0.4));
 }

@@ -77,3 +77,16 @@ export function photoLike(size: Size, seed = 1): Raster {
     return [hill.colour[0] + shade, hill.colour[1] + shade, hill.colour[2] + 0.8 * shade];
   });
 }
+
+/** Bricks, a weave, a chequerboard, halftone dots and wallpaper: they repeat, as the mark does. */
+export function repeatingPictures(size: Size): Raster[] {
+  const noise = createNoise(seededRandom(7));
+  const levels: ((x: number, y: number) => number)[] = [
+    (x, y) => (y % 23 < 3 || (x + 23 * Math.floor(y / 23)) % 46 < 3 ? 200 : 110),
+    (x, y) => 128 + 30 * Math.sin(0.9 * x + 0.3 * y) * Math.sin(0.9 * y - 0.3 * x),
+    (x, y) => 100 + 60 * ((Math.floor(x / 7) + Math.floor(y / 7)) % 2),
+    (x, y) => (Math.hypot((x % 12) - 6, (y % 12) - 6) < 2 + (3 * x) / size.width ? 30 : 230),
+    (x, y) => 128 + 4 * noise((x % 49) / 2, (y % 49) / 2)
+  ];
+  return levels.map(levelAt => paint(size, (x, y) => Array(3).fill(levelAt(x, y))));
+}

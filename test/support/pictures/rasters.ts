@@ -14,9 +14,9 @@ export async function rasterOf(image: ReturnType<typeof sharp>): Promise<Raster>
   return { width, height, channels: channels as 3 | 4, data: new Uint8Array(data) };
 }
 
-/** An image file's upright pixels. */
+/** An image file's samples, upright and unconverted. A missing end marker is forgiven. */
 export const decode = (file: Uint8Array | string) =>
-  rasterOf(sharp(file, { failOn: 'none' }).autoOrient());
+  rasterOf(sharp(file, { failOn: 'none', ignoreIcc: true }).autoOrient());
 
 export const toPng = (raster: Raster) => sharpOf(raster).png({ compressionLevel: 1 }).toBuffer();
 
