@@ -27,7 +27,11 @@ const TONED = 6;
 const LEAST_SLOPE = 2;
 const FEWEST_SLOPES = 30;
 
-export interface Comparison {
+/** Either share makes two pictures one. By chance, about a tenth of the slopes agree. */
+const SLOPES_KEPT = 0.35;
+const CELLS_ALIKE = 0.7;
+
+interface Comparison {
   /** Each cell's error, as a multiple of what saving, resizing and a filter explain. */
   surprise: Plane;
   isToned: boolean;
@@ -99,6 +103,7 @@ export async function compareCells(
   await breathe();
   const contrast = blur(contrastOf(stored), 1).values;
   await breathe();
+  // Part of what the imitation moved is its shift and its sharpening, which grow with contrast.
   const toning = moved.map((value, i) => Math.max(0, value - contrast[i] / 4));
   const usualToning = quantileOf(toning, 0.8);
   const ratios = error.values.map((value, i) => {
@@ -110,9 +115,9 @@ export async function compareCells(
   await breathe();
 
   const isToned = usualToning > TONED;
-  const isMostlyAlike = quantileOf(surprise, 0.7) < SUSPECT;
+  const isMostlyAlike = quantileOf(surprise, CELLS_ALIKE) < SUSPECT;
   // Any two skies are alike under some filter, so a filtered copy must show the same things too.
   const kept = slopesKept(stored[1], copy[1]);
-  const isSamePicture = (kept ?? 0) > 0.35 || (isMostlyAlike && (!isToned || kept === null));
+  const isSamePicture = (kept ?? 0) > SLOPES_KEPT || (isMostlyAlike && (!isToned || kept === null));
   return { surprise: { ...error, values: surprise }, isToned, isSamePicture };
 }

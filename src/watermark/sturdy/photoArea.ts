@@ -5,6 +5,8 @@ import { createPlane, type Plane } from '../plane';
 // A page is either perfectly flat or, in its text and icons, harsh. A photo is mostly in between.
 
 const CELLS = 32;
+
+/** How far a pixel stands out from its four neighbours together, in levels. */
 const FLAT = 0.05;
 const HARSH = 50;
 

@@ -1,7 +1,15 @@
 import type { Breathe } from '@/types/job';
 import type { Raster } from '@/types/picture';
 import { clamp } from '../geometry';
-import { blur, brightnessOf, createPlane, detailOf, magnitudeOf, type Plane } from '../plane';
+import {
+  blur,
+  brightnessOf,
+  capped,
+  createPlane,
+  detailOf,
+  magnitudeOf,
+  type Plane
+} from '../plane';
 
 // A strength is the pattern's RMS, in levels of 255. Readers need none of these numbers.
 
@@ -14,7 +22,7 @@ const FLOOR_FOR_GRAIN = 10;
 /** Added to the floor, as a share of it, in black and white, which clip half of the pattern. */
 const FOR_CLIPPING = 0.7;
 
-const PER_ACTIVITY = 0.4;
+const PER_ACTIVITY = 0.5;
 const CEILING = 2.2;
 const LOWEST_PSNR = 42.4;
 
@@ -107,7 +115,7 @@ export async function strengthOf(
   const detail = blur(magnitudeOf(detailOf(brightness, 1)), 1);
   await breathe();
   // Texture hides a pattern and a lone edge does not: erosion keeps it out of the sky by a roof.
-  const texture = erode(erode(detail));
+  const texture = capped(erode(erode(erode(detail))), CEILING / PER_ACTIVITY);
   await breathe();
   const wanted = wantedStrength(brightness, blur(texture, 1), tileSide);
   await breathe();

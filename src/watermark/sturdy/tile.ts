@@ -16,7 +16,10 @@ const WAVES_PER_RING = 72;
 const TILES_ACROSS = 13;
 const MIN_TILE = 45;
 
-export interface Carrier extends Wave {
+/** Coarse waves outlive more edits, so a wave's height falls with its frequency to this power. */
+const TILT = 0.3;
+
+interface Carrier extends Wave {
   /** From 0 for the coarsest waves. Each ring carries the output of one generator. */
   ring: number;
   /** Where its two bits are among the coded ones. Null for a pilot, which is always the same. */
@@ -61,8 +64,6 @@ function listCarriers(): Carrier[] {
 let listed: Carrier[] | undefined;
 
 export const carriers = (): Carrier[] => (listed ??= listCarriers());
-
-const TILT = 0.3;
 
 /** The waves of a payload's tile, which has an RMS of 1. */
 export function wavesOf(payload: string): Wave[] {
