@@ -3,7 +3,7 @@ import type { Raster, Size } from '@/types/picture';
 import { be32, concat, type Piece, split } from './bytes';
 import { chunk, COLOUR_TYPE, PNG_SIGNATURE } from './png/chunks';
 
-export interface PngWriter {
+interface PngWriter {
   head(): Uint8Array;
   /** The next rows, at full width and with the writer's channels. */
   rows(band: Raster): Uint8Array;

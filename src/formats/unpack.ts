@@ -10,7 +10,8 @@ const STEP = 2048;
 
 /** The layout is a line with a name, a line with the length, and then lines of hex. */
 function undump(dump: Uint8Array): Uint8Array {
-  const digits = latin1(dump).replace(/^\n?[^\n]{0,80}\n\s{0,16}\d{1,12}\n/, '');
+  const text = latin1(dump.subarray(0, LIMITS.inflatedBytes));
+  const digits = text.replace(/^\n?[^\n]{0,80}\n\s{0,16}\d{1,12}\n/, '');
   return Buffer.from(digits.replace(/\s+/g, ''), 'hex');
 }
 

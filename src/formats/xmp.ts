@@ -16,7 +16,7 @@ const LONGEST_NAME = 200;
 const SYNTAX = /^(rdf:|x:x[am]pmeta$)/;
 const SILENT_ATTRIBUTE = /^(xml|rdf:(parseType|datatype|nodeID)$)/;
 
-export interface XmpProperty {
+interface XmpProperty {
   /** Prefixed names, from the outermost structure to the field. List items add no name. */
   path: string[];
   /** A view into the packet, with its entities as written. */

@@ -38,21 +38,67 @@ const peek = (data: Uint8Array, bit: number): number =>
     (8 - (bit & 7))) &
   0xffff;
 
-function skipDc(data: Uint8Array, bit: number, lookup: Uint16Array): number {
-  return bit + (lookup[peek(data, bit)] & LENGTH || Infinity);
+/**
+ * Maps the next 12 bits to all the AC symbols whose codes lie within them: how many coefficients
+ * they cover, above a bit for the end of the block, above their length.
+ */
+function stridesOf(lookup: Uint16Array): Uint16Array {
+  return new Uint16Array(0x1000).map((_, prefix) => {
+    let length = 0;
+    let covered = 0;
+    for (;;) {
+      const entry = lookup[(prefix << (4 + length)) & 0xffff];
+      if (!entry || length + (entry & LENGTH) - ((entry & SIZE) >> 5) > 12) break;
+      length += entry & LENGTH;
+      if (entry <= LENGTH) return (covered << 6) | 32 | length;
+      covered += (entry >> RUN_SHIFT) + 1;
+    }
+    return length ? (covered << 6) | length : 64 << 6;
+  });
 }
 
 /** The hot loop: `peek` and the masks are written out, since an interpreter pays for each name. */
-function skipAc(data: Uint8Array, bit: number, lookup: Uint16Array): number {
-  for (let k = 1; k < 64; k++) {
+function skipWhole(
+  data: Uint8Array,
+  bit: number,
+  dc: Uint16Array,
+  ac: Uint16Array,
+  strides: Uint16Array
+): number {
+  const first = dc[peek(data, bit)];
+  if (!first) return Infinity;
+  bit += first & 31;
+  for (let k = 1; k < 64;) {
     const at = bit >> 3;
-    const entry =
-      lookup[(((data[at] << 16) | (data[at + 1] << 8) | data[at + 2]) >> (8 - (bit & 7))) & 0xffff];
-    if (entry < 32) return bit + (entry || Infinity);
-    bit += entry & 31;
-    k += entry >> 9;
+    const next =
+      (((data[at] << 16) | (data[at + 1] << 8) | data[at + 2]) >> (8 - (bit & 7))) & 0xffff;
+    const stride = strides[next >> 4];
+    if (k + (stride >> 6) < 64) {
+      bit += stride & 31;
+      if (stride & 32) break;
+      k += stride >> 6;
+    } else {
+      // A long code, or a stride that would run on into the next block.
+      const entry = ac[next];
+      if (!entry) return Infinity;
+      bit += entry & 31;
+      if (entry < 32) break;
+      k += (entry >> 9) + 1;
+    }
   }
   return bit;
+}
+
+/** How many of a block's coefficients from `first` to `last` are not zero. */
+function countSeen(seen: Int32Array, word: number, first: number, last: number): number {
+  let count = 0;
+  for (let half = first >> 5; half <= last >> 5 && first <= last; half++) {
+    let bits = seen[word + half];
+    if (half === first >> 5) bits &= -1 << first;
+    if (half === last >> 5) bits &= ~(-2 << last);
+    for (; bits; bits &= bits - 1) count++;
+  }
+  return count;
 }
 
 function skipBand(scan: Scan, lookup: Uint16Array, state: Progression): SkipBlock {
@@ -81,10 +127,7 @@ function skipBand(scan: Scan, lookup: Uint16Array, state: Progression): SkipBloc
     }
     if (!state.emptyRun) return bit;
     state.emptyRun--;
-    if (refines && (seen[word] || seen[word + 1])) {
-      for (; k <= last; k++) if (seen[word + (k >> 5)] & (1 << k)) bit++;
-    }
-    return bit;
+    return refines ? bit + countSeen(seen, word, k, last) : bit;
   };
 }
 
@@ -102,8 +145,9 @@ export function skipperFor(
   if (scan.refines) return (_, bit) => bit + 1;
   if (!isSound(dc)) return null;
   const dcLookup = lookupOf(dc);
-  if (scan.last === 0) return (data, bit) => skipDc(data, bit, dcLookup);
+  if (scan.last === 0) return (data, bit) => bit + (dcLookup[peek(data, bit)] & LENGTH || Infinity);
   if (!isSound(ac)) return null;
   const acLookup = lookupOf(ac);
-  return (data, bit) => skipAc(data, skipDc(data, bit, dcLookup), acLookup);
+  const strides = stridesOf(acLookup);
+  return (data, bit) => skipWhole(data, bit, dcLookup, acLookup, strides);
 }

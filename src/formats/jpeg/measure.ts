@@ -12,7 +12,7 @@ const STRIDE_MASK = 255;
 /** Ten blocks of 64 coefficients, in bytes. */
 const LARGEST_UNIT = 2500;
 
-export interface MeasuredScan extends Scan {
+interface MeasuredScan extends Scan {
   /** The offset, in the data as it was, after the last byte that holds picture. */
   end: number;
 }

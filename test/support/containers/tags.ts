@@ -1,7 +1,7 @@
 import { join, type Part, u16, u32, utf8 } from './bytes';
 
 /** Text, one short number, fractions, untyped bytes, or any type with its bytes. */
-export type TiffValue =
+type TiffValue =
   string | number | number[][] | Uint8Array | { type: number; count: number; bytes: Part };
 export type Directory = Record<number, TiffValue>;
 
