@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 const light = {
   page: '#FFFFFF',
@@ -69,7 +69,7 @@ export const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as c
 
 const fontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
-export const typography = {
+export const typography = StyleSheet.create({
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   section: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
@@ -79,4 +79,4 @@ export const typography = {
   label: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
   code: { fontFamily, fontSize: 13, lineHeight: 19 },
   codeStrong: { fontFamily, fontSize: 16, lineHeight: 22, fontWeight: '600' }
-} as const satisfies Record<string, TextStyle>;
+});

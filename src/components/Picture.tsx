@@ -1,5 +1,12 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View, type DimensionValue } from 'react-native';
+import {
+  ActivityIndicator,
+  Image,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type DimensionValue
+} from 'react-native';
 import { themed, usePalette, useWords } from '@/contexts/DisplayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLoaded } from '@/contexts/useLoaded';
@@ -45,24 +52,35 @@ export function Thumbnail({
   );
 }
 
+/** The maximum height of each variant, as a fraction of the window height. */
+const MAX_HEIGHT_RATIOS = { small: 0.16, medium: 0.24, large: 0.36, fullScreen: 0.78 };
+export type PictureVariant = keyof typeof MAX_HEIGHT_RATIOS;
+
 interface Props {
   path: Path;
   size: Size;
   label?: string;
-  maxHeight?: number;
+  variant?: PictureVariant;
   /** Outlined. In the pixels of `size`. */
   areas?: Rect[];
 }
 
-const share = (part: number, whole: number): DimensionValue => `${(100 * part) / whole}%`;
+const toPercentage = (value: number, total: number): DimensionValue => `${(100 * value) / total}%`;
 
 /** A whole picture in its own proportions. */
-export function Picture({ path, size, label, maxHeight = 200, areas = [] }: Props): ReactElement {
+export function Picture({
+  path,
+  size,
+  label,
+  variant = 'medium',
+  areas = []
+}: Props): ReactElement {
   const styles = useStyles();
   const { common } = useWords();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIOS[variant];
   const aspectRatio = size.width / size.height;
   return (
-    <View style={[styles.holder, { maxWidth: maxHeight * aspectRatio }]}>
+    <View style={[styles.container, { maxWidth: maxHeight * aspectRatio }]}>
       <View
         accessible
         role="img"
@@ -70,17 +88,17 @@ export function Picture({ path, size, label, maxHeight = 200, areas = [] }: Prop
         style={[styles.frame, { aspectRatio }]}
       >
         <Filling path={path} />
-        {areas.map((area, place) => (
+        {areas.map((area, index) => (
           <View
-            key={place}
+            key={index}
             testID="changed-area"
             style={[
               styles.area,
               {
-                left: share(area.x, size.width),
-                top: share(area.y, size.height),
-                width: share(area.width, size.width),
-                height: share(area.height, size.height)
+                left: toPercentage(area.x, size.width),
+                top: toPercentage(area.y, size.height),
+                width: toPercentage(area.width, size.width),
+                height: toPercentage(area.height, size.height)
               }
             ]}
           />
@@ -91,7 +109,7 @@ export function Picture({ path, size, label, maxHeight = 200, areas = [] }: Prop
 }
 
 const useStyles = themed(palette => ({
-  holder: { width: '100%', alignSelf: 'center' },
+  container: { width: '100%', alignSelf: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

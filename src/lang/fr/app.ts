@@ -28,7 +28,7 @@ export const app: typeof english = {
   },
   home: {
     screen: 'Accueil',
-    tagline: 'Fonctionne hors ligne. Rien n’est envoyé.',
+    tagline: 'Hors ligne. Rien n’est envoyé.',
     records: amount => count(amount, 'fiche'),
     openArchive: 'Ouvrir l’archive',
     empty: 'Aucune image protégée pour l’instant',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Hero } from '@/components/Hero';
 import { RoundIcon } from '@/components/Icon';
-import { Picture } from '@/components/Picture';
+import { Picture, type PictureVariant } from '@/components/Picture';
 import { Badge } from '@/components/Pills';
 import { LOCATION_LOOKS, LocationBadge } from '@/components/StatusBadges';
 import { useLanguage, useWords } from '@/contexts/DisplayContext';
@@ -15,10 +15,10 @@ interface Props {
   preview: string | null | undefined;
   /** The size that will come out, if it is not the upright one. */
   size?: Size;
-  maxHeight?: number;
+  pictureVariant?: PictureVariant;
 }
 
-export function PhotoHero({ photo, preview, size = photo, maxHeight }: Props): ReactElement {
+export function PhotoHero({ photo, preview, size = photo, pictureVariant }: Props): ReactElement {
   const facts = [
     formatSize(size),
     photo.format.toUpperCase(),
@@ -27,7 +27,7 @@ export function PhotoHero({ photo, preview, size = photo, maxHeight }: Props): R
   return (
     <Hero
       titleIsName
-      lead={<Picture path={preview} size={size} maxHeight={maxHeight} />}
+      lead={<Picture path={preview} size={size} variant={pictureVariant} />}
       title={photo.name}
       text={facts.join(' · ')}
       badges={<LocationBadge large state={photo.review.location} />}

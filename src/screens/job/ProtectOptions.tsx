@@ -73,7 +73,7 @@ function Form({ chosen }: { chosen: Chosen<Photo> }): ReactElement {
       }
     >
       {lone ? (
-        <PhotoHero photo={lone} preview={glances[lone.id]?.preview} maxHeight={140} />
+        <PhotoHero photo={lone} preview={glances[lone.id]?.preview} pictureVariant="small" />
       ) : (
         <ManyPhotosHero photos={photos} refused={refused.length} />
       )}

@@ -26,8 +26,6 @@ const EDIT_ICONS: Record<Edit, IconName> = {
   resaved: 'save-outline'
 };
 
-const ENLARGED_HEIGHT = 720;
-
 /** The checked file, with the record's picture beside it when there is one. */
 export function SideBySide({ intake, verdict }: Checked): ReactElement {
   const services = useServices();
@@ -54,14 +52,14 @@ export function SideBySide({ intake, verdict }: Checked): ReactElement {
             onPress={() => setEnlarged(picture.label)}
             style={styles.target}
           >
-            <Picture {...picture} maxHeight={record ? 300 : 130} />
+            <Picture {...picture} variant={record ? 'large' : 'small'} />
           </Tappable>
           <AppText kind="label" ink="muted" centred aria-hidden>
             {picture.label}
           </AppText>
           {enlarged === picture.label && (
             <Sheet title={picture.label} onClose={() => setEnlarged(undefined)}>
-              <Picture {...picture} maxHeight={ENLARGED_HEIGHT} />
+              <Picture {...picture} variant="fullScreen" />
             </Sheet>
           )}
         </View>
@@ -101,7 +99,7 @@ export function WhatChanged({ changes }: { changes: Changes }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   target: { justifyContent: 'center' },
   side: { flex: 1, gap: space.sm }
 });
