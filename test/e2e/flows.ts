@@ -107,17 +107,26 @@ export function setUpUsers() {
   };
 }
 
-/** Stalls a banded job at its first band, until the returned function is called. */
-export async function holdWrites({ page }: App) {
-  const gate = await page.evaluateHandle(() => {
-    const { files } = stillseal;
+/** Blocks a running job at its first write to a scratch file, until `unblock` is called. */
+export async function blockScratchWrites({ page }: App) {
+  const signals = await page.evaluateHandle(() => {
+    const { files, archive } = stillseal;
     const { append } = files;
-    const opened = Promise.withResolvers<void>();
+    const blocked = Promise.withResolvers<void>();
+    const unblocked = Promise.withResolvers<void>();
     files.append = async (path, bytes) => {
-      if (path.includes('/scratch/')) await opened.promise;
+      const { records } = await archive.list();
+      // The background watermark search also writes scratch files, but it has no record.
+      if (path.includes('/scratch/') && records[0]?.status === 'processing') {
+        blocked.resolve();
+        await unblocked.promise;
+      }
       return append.call(files, path, bytes);
     };
-    return opened;
+    return { blocked, unblocked };
   });
-  return () => gate.evaluate(opened => opened.resolve());
+  return {
+    waitUntilBlocked: () => signals.evaluate(({ blocked }) => blocked.promise),
+    unblock: () => signals.evaluate(({ unblocked }) => unblocked.resolve())
+  };
 }

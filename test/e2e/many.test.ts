@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { cameraFile, SMALL_SCENE } from '../support/jobs/photos';
 import { toJpeg } from '../support/pictures/rasters';
-import { holdWrites, setUpUsers } from './flows';
+import { blockScratchWrites, setUpUsers } from './flows';
 import { generated, LAKE, NOT_A_PHOTO, SMALL, TRANSPARENT, TURNED } from './photos';
 
 const open = setUpUsers();
@@ -63,11 +63,12 @@ test('bad files do not stop a Protect queue, and a marked photo is not marked ag
 test('cancelling a queue keeps what was finished, and nothing of the rest', async t => {
   const { app, user } = await open(t);
   await user.pick('clean', [LAKE, TRANSPARENT, TURNED]);
-  const release = await holdWrites(app);
+  const scratchWrites = await blockScratchWrites(app);
   await user.tap('Clean 3 photos');
+  await scratchWrites.waitUntilBlocked();
   await user.see('Photo 2 of 3');
   await user.tap('Cancel');
-  await release();
+  await scratchWrites.unblock();
   await user.see('1 of 3 cleaned');
   assert.deepEqual(
     (await user.entries()).map(({ record }) => record.originalName),

@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
-import { holdWrites, setUpUsers } from './flows';
+import { test, type TestContext } from 'node:test';
+import { blockScratchWrites, setUpUsers } from './flows';
 import { LAKE, SMALL } from './photos';
 
 const open = setUpUsers();
+
+async function openFilledProtectForm(t: TestContext) {
+  const { app, user } = await open(t);
+  await user.pick('protect', LAKE);
+  await user.type('Owner text', 'Studio A');
+  return { app, user };
+}
 
 test('a double tap starts one job, and Back, Forward and a reload never repeat it', async t => {
   const { app, user } = await open(t);
@@ -21,34 +28,38 @@ test('a double tap starts one job, and Back, Forward and a reload never repeat i
   assert.equal((await user.entries()).length, 1);
 });
 
-test('Cancel leaves no record, keeps the form, and leaving deletes the private copy', async t => {
-  const { app, user } = await open(t);
-  await user.pick('protect', LAKE);
-  await user.type('Owner text', 'Studio A');
-  const release = await holdWrites(app);
+test('Cancel returns to the form and leaves no record', async t => {
+  const { app, user } = await openFilledProtectForm(t);
+  const scratchWrites = await blockScratchWrites(app);
   await user.tap('Run');
-  await user.see('Adding the watermark…');
+  await scratchWrites.waitUntilBlocked();
   await user.tap('Cancel');
-  await release();
+  await scratchWrites.unblock();
   await user.control('button', 'Run').waitFor();
+  assert.equal(await user.control('textbox', 'Owner text').inputValue(), 'Studio A');
   assert.deepEqual(await user.entries(), []);
+});
 
+test('Back, then Keep editing, keeps the typed text', async t => {
+  const { user } = await openFilledProtectForm(t);
   await user.back();
   await user.tap('Keep editing');
   assert.equal(await user.control('textbox', 'Owner text').inputValue(), 'Studio A');
+});
+
+test('Back, then Discard, deletes the private copy', async t => {
+  const { user } = await openFilledProtectForm(t);
   await user.back();
   await user.tap('Discard');
   await user.see('No protected images yet');
   await user.untilNoPrivateCopy();
 });
 
-test('a job that a reload cuts short becomes a failed record, which can be removed', async t => {
-  const { app, user } = await open(t);
-  await user.pick('protect', LAKE);
-  await user.type('Owner text', 'Studio A');
-  await holdWrites(app);
+test('a job interrupted by a reload becomes a failed record that can be deleted', async t => {
+  const { app, user } = await openFilledProtectForm(t);
+  const scratchWrites = await blockScratchWrites(app);
   await user.tap('Run');
-  await user.see('Adding the watermark…');
+  await scratchWrites.waitUntilBlocked();
   await app.reload();
   await user.see('No photo chosen');
   assert.deepEqual(await app.files.list('work'), []);

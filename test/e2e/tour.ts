@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { holdWrites, type User } from './flows';
+import { blockScratchWrites, type User } from './flows';
 import { AUTUMN, doctored, generated, LAKE, NOT_A_PHOTO, TRANSPARENT, TURNED } from './photos';
 import type { App } from './support';
 
@@ -76,11 +76,11 @@ async function protecting({ app, user, stop }: Visit) {
   await user.back();
   await stop('protect-discard');
   await user.tap(words.common.keepEditing);
-  const release = await holdWrites(app);
+  const scratchWrites = await blockScratchWrites(app);
   await user.tap(words.protect.run(1));
-  await user.see(words.progress.stages.watermark);
+  await scratchWrites.waitUntilBlocked();
   await stop('protect-running');
-  await release();
+  await scratchWrites.unblock();
   const output = await user.share();
   await user.tap(words.result.openRecord);
   await user.tap(words.record.reverify);
