@@ -77,9 +77,11 @@ async function check(folder: string, samples: Sample[], scratch: string) {
       for (const [i, original] of (await looking).entries()) {
         verdicts.push(await judgeOutput(samples[i], outcomes[i], { original, tags, judge }));
       }
-      const shifts = verdicts.flatMap(({ deltaE }) => deltaE ?? []);
-      const worst = Math.max(0, ...shifts).toFixed(2);
-      report(name, samples, verdicts, `${tags.size} cleaned, worst mean ΔE2000 ${worst}`);
+      const colourDifferences = verdicts.map(({ deltaE }) => deltaE ?? 0);
+      const maxDifference = Math.max(...colourDifferences);
+      const worstSample = samples[colourDifferences.indexOf(maxDifference)];
+      const summary = `${tags.size} cleaned, worst mean ΔE2000 ${maxDifference.toFixed(2)} (${worstSample.name})`;
+      report(name, samples, verdicts, summary);
     }
   }
   await Promise.all([looking.then(() => follow(NODE_ROUTES)), follow(BROWSER_ROUTES)]);
