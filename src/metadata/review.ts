@@ -8,6 +8,7 @@ import { arrange } from './arrange';
 import { interpret, type Interpretation } from './interpret';
 import { readBlock } from './readers';
 import { type Reading, sized, unreadable } from './reading';
+import { tidy } from './text';
 import { PLACES } from './vocabulary';
 
 /** A tag that cannot be parsed never stops a clean. */
@@ -53,7 +54,7 @@ function joinTexts(visits: Visit[]): Visit[] {
 
 function meaningOf({ block, isEmbedded, fields, facts = [], inner = [] }: Visit): Interpretation {
   const meaning = interpret(fields ?? []);
-  const stated = [...facts, ...meaning.facts].filter(([, value]) => value);
+  const stated = [...facts, ...meaning.facts].filter(([, value]) => tidy(value) !== '');
   if (isEmbedded) return { ...meaning, facts: stated, rare: [] };
   const isEmpty = fields && !stated.length && !meaning.rare.length && !inner.length;
   return {

@@ -3,7 +3,7 @@ import { OUTPUT_FORMATS } from './picture';
 import { hex } from './record';
 
 export const LANGUAGES = ['en', 'fr'] as const;
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export const settingsSchema = z.object({
   defaultOwner: z.string(),

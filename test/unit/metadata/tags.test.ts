@@ -226,3 +226,8 @@ test('a tag’s name, which can leave the device, never holds the file’s own w
     assert.ok(!holdsMarker(tags.map(({ name }) => name).join()));
   }
 });
+
+test('a block of whitespace is listed by size, without an empty text row', async () => {
+  const { shown } = await reviewed(join(JPEG, ' \n'.repeat(50)));
+  assert.deepEqual(Object.keys(shown), ['Data after the picture']);
+});
