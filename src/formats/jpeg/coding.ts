@@ -12,6 +12,7 @@ export interface Component {
   across: number;
   down: number;
   quantiser: number;
+  hasScan: boolean;
   /** How many of its 64 coefficients have had their last scan. */
   finished: number;
 }
@@ -87,7 +88,14 @@ function readFrame(coding: Coding, marker: number, body: Uint8Array): Uint8Array
   if (coding.frame || !(count >= 1 && count <= 4) || body.length < 6 + 3 * count) return null;
   const components = Array.from({ length: count }, (_, i): Component => {
     const [id, sampling, quantiser] = body.subarray(6 + 3 * i, 9 + 3 * i);
-    return { id, across: sampling >> 4, down: sampling & 15, quantiser, finished: 0 };
+    return {
+      id,
+      across: sampling >> 4,
+      down: sampling & 15,
+      quantiser,
+      hasScan: false,
+      finished: 0
+    };
   });
   const factors = components.flatMap(({ across, down }) => [across, down]);
   const frame = { marker, components, height: u16(body, 1), width: u16(body, 3) };
@@ -121,7 +129,8 @@ function readScan(coding: Coding, body: Uint8Array, data: Uint8Array): Uint8Arra
     if (!component) return null;
     if ((bits & 15) === 0) component.finished += last - first + 1;
     // A decoder fixes a component's quantiser at its first scan, and ignores later ones.
-    if (first === 0 && !refines) take(DQT, component.quantiser);
+    if (!component.hasScan) take(DQT, component.quantiser);
+    component.hasScan = true;
     channels.push({
       component,
       dc: first === 0 && !refines ? take(DHT, body[at + 1] >> 4) : undefined,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { DHT, SOS } from '@/formats/jpeg/markers';
 import { readJpeg, trimScans } from '@/formats/jpeg/read';
 import { rewrite } from '@/formats/rewrite';
 import { samsungTrailer, video } from '../../support/containers/attachments';
@@ -145,4 +146,13 @@ test('the picture data is handed on as a view, not copied', async () => {
     [false, true, false]
   );
   assert.ok(!holdsMarker(join(...parts)));
+});
+
+test('a progressive JPEG with no DC scan keeps its quantisation tables', async () => {
+  const jpeg = await plainJpeg(undefined, { progressive: true });
+  const dcScanStart = jpeg.indexOf(join([0xff, SOS]));
+  const dcScanEnd = jpeg.indexOf(join([0xff, DHT]), dcScanStart);
+  const input = join(jpeg.subarray(0, dcScanStart), jpeg.subarray(dcScanEnd));
+  const decodePixels = (file: Uint8Array) => sharp(file, { failOn: 'none' }).raw().toBuffer();
+  assert.deepEqual(await decodePixels(rewritten(input)), await decodePixels(input));
 });
