@@ -4,6 +4,9 @@ import { be32, concat, lengthOf, type Piece } from '../bytes';
 export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 export const XMP_KEYWORD = 'XML:com.adobe.xmp';
 
+/** The bytes of a chunk's length, type and CRC fields. */
+export const CHUNK_OVERHEAD = 12;
+
 /** The bits of the header's colour type (PNG, section 11.2.1). */
 export const COLOUR_TYPE = { palette: 1, colour: 2, alpha: 4 } as const;
 

@@ -5,7 +5,7 @@ import { fourCc, u32 } from '../bytes';
 import { LIMITS } from '../limits';
 import { exifOrientation } from '../orientation';
 import { ancillaryBlock } from './ancillary';
-import { COLOUR_TYPE, PNG_SIGNATURE } from './chunks';
+import { CHUNK_OVERHEAD, COLOUR_TYPE, PNG_SIGNATURE } from './chunks';
 
 export interface Png extends Contents {
   format: 'png';
@@ -27,8 +27,6 @@ const DEPTHS: Record<number, number[] | undefined> = {
   6: [8, 16]
 };
 const COLOUR_LENGTHS = { cICP: 4, sRGB: 1, gAMA: 4, cHRM: 32 };
-/** A chunk's length, type and CRC. */
-const FRAMING = 12;
 
 const isColourChunk = (type: string): type is keyof ColourChunks => type in COLOUR_LENGTHS;
 
@@ -42,7 +40,7 @@ function walk(bytes: Uint8Array): {
   let runStart = 0;
   for (let at = PNG_SIGNATURE.length, end; chunks.length < LIMITS.blocks; at = end) {
     const type = fourCc(bytes, at + 4);
-    end = at + FRAMING + u32(bytes, at);
+    end = at + CHUNK_OVERHEAD + u32(bytes, at);
     if (end > bytes.length) break;
     if (type === 'IDAT') {
       runStart ||= at;

@@ -69,6 +69,7 @@ async function redrawOriginal(job: Job, picture: OpenPicture): Promise<Redrawn> 
   meter('redraw');
   const redrawn = await redraw(workspace, picture, {
     channels: photo.hasAlpha && plan.format === 'png' ? 4 : 3,
+    sourceHasAlpha: photo.hasAlpha,
     payload,
     onProgress: part => meter('redraw', part)
   });

@@ -17,7 +17,6 @@ const BAND_PIXELS = 48_000;
 const BANDS_AHEAD = 3;
 
 interface Band {
-  raster: Raster;
   /** The PNG that the codec gave. */
   file: Uint8Array;
   top: number;
@@ -50,9 +49,7 @@ export async function forEachBand(
     }
     const file = await ordered.splice(0, 1)[0];
     await breathe();
-    const raster = decodePng(file);
-    await breathe();
-    await visit({ raster, file, top });
+    await visit({ file, top });
   }
 }
 
@@ -62,7 +59,7 @@ async function readExactly(
   area: Rect = wholeOf(picture)
 ): Promise<Raster> {
   const bands: Raster[] = [];
-  await forEachBand(workspace, picture, area, ({ raster }) => bands.push(raster));
+  await forEachBand(workspace, picture, area, ({ file }) => bands.push(decodePng(file)));
   const channels = bands.some(band => band.channels === 4) ? 4 : 3;
   const alike = bands.map(band => (band.channels === channels ? band : settleAlpha(band, 4)));
   return {

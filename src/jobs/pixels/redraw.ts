@@ -1,4 +1,6 @@
-import { readContainer, type Container } from '@/formats/container';
+import type { Container } from '@/formats/container';
+import { readPng } from '@/formats/png/read';
+import { decodeTruecolour } from '@/formats/png/truecolour';
 import { createPngWriter } from '@/formats/pngWriter';
 import type { PixelSource, Raster } from '@/types/picture';
 import { wholeOf } from '@/watermark/geometry';
@@ -6,12 +8,15 @@ import { planMarks } from '@/watermark/write';
 import { appendParts } from '../disk';
 import type { Workspace } from '../workspace';
 import { isTransparent, settleAlpha } from './alpha';
+import { decodePng } from './decode';
 import type { OpenPicture } from './picture';
 import { forEachBand, pixelSourceOf } from './pieces';
 
 interface Redrawing {
   /** 3 flattens transparency on white. */
   channels: Raster['channels'];
+  /** If false, an alpha channel in a band was added by the codec and is not decoded. */
+  sourceHasAlpha: boolean;
   payload?: string;
   onProgress(part: number): void;
 }
@@ -28,7 +33,7 @@ export interface Redrawn {
 export async function redraw(
   workspace: Workspace,
   picture: OpenPicture,
-  { channels, payload, onProgress }: Redrawing
+  { channels, sourceHasAlpha, payload, onProgress }: Redrawing
 ): Promise<Redrawn> {
   const source = pixelSourceOf(workspace, picture);
   const settled: PixelSource = {
@@ -42,9 +47,11 @@ export async function redraw(
     appendParts(workspace, redrawn.path, [bytes]);
   const writer = createPngWriter(picture, channels);
   await append(writer.head());
-  await forEachBand(workspace, picture, wholeOf(picture), async ({ raster, file, top }) => {
-    const band = settleAlpha(raster, channels);
-    redrawn.colourFrom ??= readContainer(file);
+  await forEachBand(workspace, picture, wholeOf(picture), async ({ file, top }) => {
+    const png = readPng(file);
+    const band = settleAlpha(decodeTruecolour(png, sourceHasAlpha) ?? decodePng(file), channels);
+    await workspace.breathe();
+    redrawn.colourFrom ??= png;
     redrawn.transparent ||= isTransparent(band);
     marker?.markBand(band, top);
     await append(writer.rows(band));
