@@ -56,7 +56,7 @@ export function createNodeCodec(files: Files): Codec {
         bytes = Buffer.concat(rewrite(container));
       }
       const keepsColour = (await sharp(bytes, { failOn: 'none' }).metadata()).space !== 'cmyk';
-      const colourFrom = keepsColour ? container : null;
+      let colourFrom = keepsColour ? container : null;
       let raster: Raster | null = await decode(bytes, container.orientation, keepsColour);
       return {
         width: raster.width,
@@ -68,6 +68,7 @@ export function createNodeCodec(files: Files): Codec {
         },
         release() {
           raster = null;
+          colourFrom = null;
         }
       };
     }
