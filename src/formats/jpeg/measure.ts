@@ -9,6 +9,7 @@ import { RST } from './markers';
 
 /** A pause comes after every 256 coding units, which take a phone a few milliseconds. */
 const STRIDE_MASK = 255;
+const BYTES_PER_YIELD = 100_000;
 /** Ten blocks of 64 coefficients, in bytes. */
 const LARGEST_UNIT = 2500;
 
@@ -20,17 +21,30 @@ interface MeasuredScan extends Scan {
 /** Long work in steps. It gives null if the data is short, or of a kind that we cannot count. */
 type Steps<Result> = Generator<void, Result | null>;
 
-/** Copies data up to the next marker, without the zero that follows each 0xFF. */
-function unstuff(data: Uint8Array, at: number, plain: Uint8Array): { length: number; end: number } {
+/**
+ * Copies `data` from `start` up to the next marker into `output`, without the zero after each 0xFF.
+ * Returns the number of bytes written and the marker's offset. Yields every `BYTES_PER_YIELD`.
+ */
+function* removeByteStuffing(
+  data: Uint8Array,
+  start: number,
+  output: Uint8Array
+): Generator<void, { length: number; end: number }> {
   let length = 0;
+  let offset = start;
+  let lastYieldOffset = start;
   for (;;) {
-    const found = data.indexOf(0xff, at);
-    const stuffed = found >= 0 && data[found + 1] === 0;
-    const end = found < 0 ? data.length : stuffed ? found + 1 : found;
-    plain.set(data.subarray(at, end), length);
-    length += end - at;
-    if (!stuffed) return { length, end };
-    at = end + 1;
+    const ffIndex = data.indexOf(0xff, offset);
+    const isStuffed = ffIndex >= 0 && data[ffIndex + 1] === 0;
+    const end = ffIndex < 0 ? data.length : isStuffed ? ffIndex + 1 : ffIndex;
+    output.set(data.subarray(offset, end), length);
+    length += end - offset;
+    if (!isStuffed) return { length, end };
+    offset = end + 1;
+    if (offset - lastYieldOffset >= BYTES_PER_YIELD) {
+      lastYieldOffset = offset;
+      yield;
+    }
   }
 }
 
@@ -77,7 +91,7 @@ function* measureScan(frame: Frame, scan: Scan, seen: Int32Array): Steps<Measure
   const kept: Uint8Array[] = [];
   let keptFrom = 0;
   for (let unit = 0, at = 0, interval = 0; ; interval++) {
-    const { length, end: dataEnd } = unstuff(data, at, plain);
+    const { length, end: dataEnd } = yield* removeByteStuffing(data, at, plain);
     const lastUnit = Math.min(units, unit + (scan.restartInterval || units));
     let bit = 0;
     state.emptyRun = 0;
