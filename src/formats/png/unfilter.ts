@@ -21,47 +21,55 @@ interface ChannelRow {
 }
 
 function unfilterNone({ input, inputStep, output, outputStep }: ChannelRow): void {
-  for (let from = 0, to = 0, end = output.length; to < end; from += inputStep, to += outputStep) {
-    output[to] = input[from];
+  let inputIndex = 0;
+  for (let i = 0, end = output.length; i < end; i += outputStep, inputIndex += inputStep) {
+    output[i] = input[inputIndex];
   }
 }
 
 function unfilterSub({ input, inputStep, output, outputStep }: ChannelRow): void {
   let left = 0;
-  for (let from = 0, to = 0, end = output.length; to < end; from += inputStep, to += outputStep) {
-    output[to] = left = (input[from] + left) & 255;
+  let inputIndex = 0;
+  for (let i = 0, end = output.length; i < end; i += outputStep, inputIndex += inputStep) {
+    output[i] = left = (input[inputIndex] + left) & 255;
   }
 }
 
 function unfilterUp({ input, inputStep, output, outputStep, previous }: ChannelRow): void {
-  for (let from = 0, to = 0, end = output.length; to < end; from += inputStep, to += outputStep) {
-    output[to] = input[from] + previous[to];
+  let inputIndex = 0;
+  for (let i = 0, end = output.length; i < end; i += outputStep, inputIndex += inputStep) {
+    output[i] = input[inputIndex] + previous[i];
   }
 }
 
 function unfilterAverage({ input, inputStep, output, outputStep, previous }: ChannelRow): void {
   let left = 0;
-  for (let from = 0, to = 0, end = output.length; to < end; from += inputStep, to += outputStep) {
-    output[to] = left = (input[from] + ((left + previous[to]) >> 1)) & 255;
+  let inputIndex = 0;
+  for (let i = 0, end = output.length; i < end; i += outputStep, inputIndex += inputStep) {
+    output[i] = left = (input[inputIndex] + ((left + previous[i]) >> 1)) & 255;
   }
 }
 
 function unfilterPaeth({ input, inputStep, output, outputStep, previous }: ChannelRow): void {
   let left = 0;
   let upperLeft = 0;
-  for (let from = 0, to = 0, end = output.length; to < end; from += inputStep, to += outputStep) {
-    const upper = previous[to];
+  let inputIndex = 0;
+  for (let i = 0, end = output.length; i < end; i += outputStep, inputIndex += inputStep) {
+    const upper = previous[i];
     // Selects the same neighbour as the three absolute distances of PNG, section 9.4.
     const threshold = 3 * upperLeft - left - upper;
     const min = left < upper ? left : upper;
     const max = left < upper ? upper : left;
     const predictor = threshold <= min ? max : threshold >= max ? min : upperLeft;
-    output[to] = left = (input[from] + predictor) & 255;
+    output[i] = left = (input[inputIndex] + predictor) & 255;
     upperLeft = upper;
   }
 }
 
 const UNFILTER_BY_TYPE = [unfilterNone, unfilterSub, unfilterUp, unfilterAverage, unfilterPaeth];
+
+const createDecodeError = (message: string): Problem =>
+  new Problem('decode-failed', { cause: new RangeError(message) });
 
 /** Reconstructs the first `channels` channels of inflated, non-interlaced `scanlines` in 8 bits. */
 export function unfilterScanlines(
@@ -71,13 +79,19 @@ export function unfilterScanlines(
 ): Raster {
   const inputStride = 1 + width * bytesPerPixel;
   const outputStride = width * channels;
-  if (scanlines.length !== height * inputStride) throw new Problem('decode-failed');
+  if (scanlines.length !== height * inputStride) {
+    throw createDecodeError(
+      `scanlines.length is ${scanlines.length}, expected ${height * inputStride}`
+    );
+  }
 
   const data = new Uint8Array(height * outputStride);
   let previousRow = new Uint8Array(outputStride);
   for (let y = 0; y < height; y++) {
     const filterType = scanlines[y * inputStride];
-    if (filterType >= UNFILTER_BY_TYPE.length) throw new Problem('decode-failed');
+    if (filterType >= UNFILTER_BY_TYPE.length) {
+      throw createDecodeError(`filterType of row ${y} is ${filterType}, expected 0 to 4`);
+    }
     const outputRow = data.subarray(y * outputStride, (y + 1) * outputStride);
     for (let channel = 0; channel < channels; channel++) {
       UNFILTER_BY_TYPE[filterType]({
